@@ -1,0 +1,90 @@
+import {
+  BlendMode,
+  FilterMode,
+  MipmapMode,
+  type SkCanvas,
+  Skia,
+  type SkShader,
+  TileMode,
+  VertexMode,
+} from "@shopify/react-native-skia";
+
+import type { AircraftProportions } from "@/core/aircraft/aircraft-proportions";
+
+import { drawLivery } from "./aircraft-livery";
+import {
+  type AircraftMesh,
+  ATLAS_HEIGHT,
+  ATLAS_WIDTH,
+  CELL_PADDING,
+  flattenParts,
+} from "./aircraft-mesh";
+
+export const NORMAL_MAP_SCALE = 0.5;
+
+const BLEED = CELL_PADDING / 2;
+/** The normal map is drawn shifted into each cell's padding before it is drawn in position. */
+const BLEED_OFFSETS = [
+  [-BLEED, -BLEED],
+  [BLEED, -BLEED],
+  [-BLEED, BLEED],
+  [BLEED, BLEED],
+  [0, 0],
+];
+
+function drawNormalMap(canvas: SkCanvas, mesh: AircraftMesh): void {
+  const paint = Skia.Paint();
+  for (const part of flattenParts(mesh.root)) {
+    // One call per part: MakeVertices is quadratic in the colour count on CanvasKit.
+    const indices = part.bands.flat().flatMap((quad) => quad.indices);
+    const start = Math.min(...indices);
+    const end = Math.max(...indices) + 1;
+    const vertices = Skia.MakeVertices(
+      VertexMode.Triangles,
+      mesh.atlasPoints.slice(start, end),
+      null,
+      mesh.normals
+        .slice(start, end)
+        .map(([x, y, z]) => Float32Array.of((x + 1) / 2, (y + 1) / 2, (z + 1) / 2, 1)),
+      indices.map((index) => index - start),
+    );
+    for (const [x, y] of BLEED_OFFSETS) {
+      canvas.translate(x, y);
+      canvas.drawVertices(vertices, BlendMode.Dst, paint);
+      canvas.translate(-x, -y);
+    }
+    vertices.dispose();
+  }
+  paint.dispose();
+}
+
+/** Uses a raster surface, whose snapshot is valid on every thread and GPU context. */
+function createAtlasShader(scale: number, draw: (canvas: SkCanvas) => void): SkShader {
+  const surface = Skia.Surface.Make(ATLAS_WIDTH * scale, ATLAS_HEIGHT * scale);
+  if (!surface) throw new Error(`Could not allocate the aircraft atlas at scale ${scale}.`);
+  const canvas = surface.getCanvas();
+  canvas.clear(Skia.Color("transparent"));
+  canvas.scale(scale, scale);
+  draw(canvas);
+  const image = surface.makeImageSnapshot();
+  const shader = image.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    MipmapMode.None,
+  );
+  image.dispose();
+  surface.dispose();
+  return shader;
+}
+
+/** Returns the livery and the model-space normal map, in the order of the aircraft shader's children. */
+export function createAircraftTextures(
+  mesh: AircraftMesh,
+  proportions: AircraftProportions,
+): SkShader[] {
+  return [
+    createAtlasShader(1, (canvas) => drawLivery(canvas, mesh, proportions)),
+    createAtlasShader(NORMAL_MAP_SCALE, (canvas) => drawNormalMap(canvas, mesh)),
+  ];
+}
