@@ -2,8 +2,9 @@
 // red is shaded relief, green is ground cover, blue is a pattern of lit towns and roads.
 import sharp from "sharp";
 
+import { writeImage } from "./lib/command";
+
 const SIZE_PX = 1024;
-const OUTPUT_PATH = `${import.meta.dirname}/../assets/imagery/detail.png`;
 const TOWN_CELL_COUNT = 72;
 const VILLAGE_COUNT = 42_000;
 /** The shader divides by this mean. */
@@ -156,9 +157,11 @@ async function writeDetailTile(): Promise<void> {
     { length: SIZE_PX ** 2 * 3 },
     (_, offset) => channels[offset % 3][Math.floor(offset / 3)] * 255,
   );
-  await sharp(pixels, { raw: { width: SIZE_PX, height: SIZE_PX, channels: 3 } })
-    .png({ compressionLevel: 9, adaptiveFiltering: true })
-    .toFile(OUTPUT_PATH);
+  const image = sharp(pixels, { raw: { width: SIZE_PX, height: SIZE_PX, channels: 3 } });
+  await writeImage(
+    "assets/imagery/detail.png",
+    image.png({ compressionLevel: 9, adaptiveFiltering: true }),
+  );
 }
 
-await writeDetailTile();
+void writeDetailTile();

@@ -1,0 +1,175 @@
+// Lengths are in Earth radii and colours are gamma-encoded. Everything is `float`, because `half`
+// has 16 bits on phones. The order of the uniforms is the order in earth-uniforms.ts.
+
+const SHARED_SOURCE = `
+uniform float3 eye;
+uniform float3 rayOrigin;
+uniform float3 rayStepX;
+uniform float3 rayStepY;
+uniform float3 sun;
+uniform float pixelAngle;
+uniform float pixelRatio;
+
+float3 getRay(float2 point) {
+  return normalize(rayOrigin + point.x * rayStepX + point.y * rayStepY);
+}
+
+// Interleaved gradient noise of one 8-bit step, against banding.
+float getDither(float2 point) {
+  return (fract(52.9829 * fract(dot(point * pixelRatio, float2(0.0671106, 0.0058372)))) - 0.5) / 255.0;
+}
+
+// Light scattered along a ray. density is 0 for no air and 1 for a ray that grazes the ground.
+float3 getAirLight(float density, float sunSine, float3 ray) {
+  float daylight = smoothstep(-0.26, 0.3, sunSine);
+  float dense = density * density;
+  float3 light = mix(float3(0.07, 0.15, 0.36), float3(0.2, 0.47, 1.0), daylight) * density
+    + mix(float3(0.03, 0.08, 0.08), float3(0.5, 0.4, 0.04), daylight * daylight) * dense;
+
+  float twilight = saturate(1.0 - abs(sunSine + 0.02) * 4.2);
+  float forwardScatter = saturate(dot(ray, sun) * 0.5 + 0.5);
+  float warmth = twilight * twilight * (0.25 + 1.1 * forwardScatter * forwardScatter);
+  return light + float3(0.95, 0.26, -0.3) * (warmth * dense);
+}
+`;
+
+/** The glow outside the limb, to be added to the stars. */
+export const SKY_SOURCE = `${SHARED_SOURCE}
+uniform float atmosphereHeight;
+
+half4 main(float2 point) {
+  float3 ray = getRay(point);
+  float3 closest = eye - dot(eye, ray) * ray;
+  float height = saturate((length(closest) - 1.0) / atmosphereHeight);
+  float density = (0.72 * exp(-height * 17.0) + 0.28 * exp(-height * 3.4)) * (1.0 - height * height);
+  float3 light = getAirLight(density, dot(closest, sun), ray);
+  return half4(max(light + getDither(point), 0.0), 1.0);
+}
+`;
+
+export const GROUND_SOURCE = `${SHARED_SOURCE}
+uniform float longitudeOffset;
+uniform float hasNight;
+uniform float maskStrength;
+uniform float2 maskCenter;
+uniform float2 maskScale;
+uniform float maskTexelSize;
+uniform float routeOpacity;
+
+// Each image spans the unit square.
+uniform shader dayImage;
+uniform shader lightsImage;
+uniform shader terrainImage;
+uniform shader detailImage;
+uniform shader maskImage;
+uniform shader routeImage;
+
+const float PI = 3.14159265;
+const float DETAIL_TILES_PER_TURN = 48.0;
+const float DETAIL_MEAN_LIGHT = 0.1;
+// terrainImage is 0.5 on the coast and changes by 0.1 per texel up to COAST_BAND. Beyond that it
+// holds ruggedness on land and depth at sea.
+const float COAST_BAND = 0.15;
+const float TERRAIN_TEXEL_SIZE = 2.0 * PI / 4096.0;
+
+float getLandCoverage(float2 angles, float coast, float roughness, float footprint) {
+  float blur = min(0.07 * footprint / TERRAIN_TEXEL_SIZE, COAST_BAND);
+  float land = saturate(0.5 + 0.5 * (coast + roughness * 0.05) / blur);
+  float2 maskPoint = (angles - maskCenter) * maskScale;
+  float weight = maskStrength * saturate((0.5 - max(abs(maskPoint.x), abs(maskPoint.y))) * 10.0);
+  if (weight > 0.0) {
+    float edge = maskImage.eval(maskPoint + 0.5).a - 0.5 + roughness * 0.5;
+    float maskBlur = min(0.7 * footprint / maskTexelSize, 0.3);
+    land = mix(land, saturate(0.5 + 0.5 * edge / maskBlur), weight);
+  }
+  return land;
+}
+
+float3 getLandColor(float2 uv, float coast, float2 detail) {
+  float3 color = dayImage.eval(uv).rgb;
+  color = mix(color, sqrt(color), 0.66);
+  float ruggedness = saturate((coast - COAST_BAND) / (0.5 - COAST_BAND));
+  float vegetation = saturate(1.25 - color.r * 1.55);
+  color *= 1.0 + detail.x * (0.1 + 0.85 * ruggedness);
+  return color * (1.0 + detail.y * vegetation * float3(0.72, 0.46, 0.4));
+}
+
+float3 getWaterColor(float coast, float2 detail) {
+  float depth = saturate((-coast - COAST_BAND) / (0.5 - COAST_BAND));
+  float shore = saturate(1.0 + coast / COAST_BAND + detail.y * 0.35);
+  float3 color = mix(float3(0.05, 0.27, 0.45), float3(0.02, 0.115, 0.29), depth);
+  return color * (1.0 + detail.x * 0.07) + float3(0.03, 0.11, 0.06) * (shore * shore);
+}
+
+float3 getGlint(float3 normal, float3 ray, float sunSine, float viewCosine, float ripple) {
+  float alignment = dot(normal, normalize(sun - ray));
+  float lobe = 1.0 / (1.0 + (1.0 - alignment) * 55.0);
+  float strength = lobe * lobe * (0.4 - 0.2 * viewCosine) * (1.0 + ripple * 0.5);
+  float3 tint = mix(float3(1.5, 0.8, 0.3), float3(0.85, 0.9, 0.85), saturate(sunSine * 2.2));
+  return tint * (strength * saturate(sunSine * 12.0));
+}
+
+float3 getCityLight(float radiance, float pattern, float land) {
+  float towns = mix(pattern / DETAIL_MEAN_LIGHT, 1.0, 0.12 + 0.4 * radiance * radiance);
+  float exposure = radiance * (0.5 + radiance) * (0.22 + 1.25 * towns * land);
+  float3 light = exposure * float3(1.9, 0.98, 0.36);
+  return light * inversesqrt(1.0 + light * light);
+}
+
+half4 main(float2 point) {
+  float3 ray = getRay(point);
+  float approach = -dot(eye, ray);
+  float discriminant = approach * approach - dot(eye, eye) + 1.0;
+  float viewCosine = sqrt(max(discriminant, 0.0));
+  float range = approach - viewCosine;
+  float3 normal = eye + range * ray;
+  float footprint = range * pixelAngle * inversesqrt(viewCosine + 0.02);
+  float sunSine = dot(normal, sun);
+
+  // The axes are turned to the camera's meridian, which keeps the jump of atan, and the mipmap seam
+  // that it causes, on the far side.
+  float latitudeSine = clamp(normal.z, -0.99999, 0.99999);
+  float2 angles = float2(atan(normal.y, normal.x), -atan(normal.z, length(normal.xy)));
+  float2 uv = angles * float2(0.5 / PI, 1.0 / PI) + float2(longitudeOffset, 0.5);
+
+  // Mercator coordinates keep the tile's features round at every latitude.
+  float mercatorY = log((1.0 - latitudeSine) / (1.0 + latitudeSine)) * (0.25 / PI);
+  float3 detail = detailImage.eval(float2(uv.x, mercatorY) * DETAIL_TILES_PER_TURN).rgb;
+  detail.xy -= 0.5;
+  // The offset hides the texel grid of magnified imagery.
+  float2 warpedUv = uv + detail.yx * float2(0.00016, 0.00022);
+
+  float coast = terrainImage.eval(uv).r - 0.5;
+  float land = getLandCoverage(angles, coast, detail.y, footprint);
+  float3 albedo = getWaterColor(coast, detail.xy);
+  if (land > 0.0) {
+    albedo = mix(albedo, getLandColor(warpedUv, coast, detail.xy), land);
+  }
+
+  float daylight = smoothstep(-0.13, 0.2, sunSine);
+  float3 sunColor = mix(float3(1.2, 0.72, 0.5), float3(1.0, 0.99, 0.97), smoothstep(-0.06, 0.26, sunSine));
+  float3 color = albedo * sunColor * (daylight * (0.74 + 0.36 * sunSine));
+  color += getGlint(normal, ray, sunSine, viewCosine, detail.x) * (1.0 - land);
+
+  if (hasNight > 0.0) {
+    float luminance = dot(albedo, float3(0.35, 0.55, 0.1));
+    float3 moonlit = mix(albedo, float3(luminance), 0.6) * float3(0.17, 0.24, 0.37)
+      + mix(float3(0.0, 0.008, 0.035), float3(0.025, 0.035, 0.06), land);
+    float darkness = 1.0 - smoothstep(-0.11, 0.05, sunSine);
+    color += moonlit * (1.0 - daylight);
+    color += getCityLight(lightsImage.eval(warpedUv).r, detail.z, land) * darkness;
+  }
+
+  float grazing = 1.0 - viewCosine;
+  float haze = grazing * grazing * 0.24 + 0.038 / (viewCosine + 0.05);
+  color = color * (1.0 - haze) + getAirLight(haze, sunSine, ray);
+
+  if (routeOpacity > 0.0) {
+    float4 route = routeImage.eval(uv) * (routeOpacity * saturate(viewCosine * 5.0));
+    color = color * (1.0 - route.a) + route.rgb;
+  }
+
+  float coverage = saturate(0.5 + discriminant / (2.0 * approach * pixelAngle));
+  return half4(saturate(color + getDither(point)), 1.0) * coverage;
+}
+`;
