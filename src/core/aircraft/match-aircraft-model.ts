@@ -21,7 +21,7 @@ const TYPE_PATTERNS: readonly (readonly [AircraftModelId, RegExp])[] = [
   ["b767", /\b(B|BOEING)?76\d|^76[A-Z]$/],
   ["b777", /\b(B|BOEING)?77\d|^77[A-Z]$/],
   ["b787", /\b(B|BOEING)?78\d|^78[A-Z]$|DREAMLINER/],
-  ["a320", /\b(A|AIRBUS ?)3(1[89]|2[01])|^3(1[89]|2[01A-Z])(NEO)?$|\b(B|BOEING)?75\d|\bC919/],
+  ["a320", /\b(A|AIRBUS ?)3(1[89]|2[01])|^3(1[89]|2[01A-Z])(NEO)?\b|\b(B|BOEING)?75\d|\bC919/],
   ["a330", /\b(A|AIRBUS ?)3(3\d|00|10)|^33\d\b/],
   ["a340", /\b(A|AIRBUS ?)34\d|^34\d\b/],
   ["a350", /\b(A|AIRBUS ?)35\d|^35\d\b/],
@@ -36,6 +36,8 @@ export function matchAircraftModel(typeText: string | null | undefined): Aircraf
   if (!typeText) return null;
   const normalizedText = formatAircraftType(typeText)
     .toUpperCase()
+    // A variant suffix such as the 743 of "A330-743L" can resemble another type's number.
+    .replace(/(\d{3})-\d{3}/, "$1")
     .replace(/[^A-Z0-9]+/g, " ")
     .replace(/\bA (?=\d)/, "A")
     .trim();

@@ -7,7 +7,7 @@ import { listFractions, type Material } from "./aircraft-part";
 import { NACELLE_PROFILE } from "./engine-geometry";
 import { KINK_FRACTION, WINGTIP_U } from "./wing-geometry";
 
-/** The livery stores weights, not colours: brightness, accent paint, cabin window and opacity. */
+/** The livery stores weights, not colours: brightness, accent paint, emission at night and opacity. */
 type Finish = readonly [number, number, number, number];
 type Outline = (readonly [number, number])[];
 
@@ -20,8 +20,12 @@ interface Painter {
 const WHITE = createGrey(1);
 const BLACK = createGrey(0);
 const ACCENT: Finish = [1, 1, 0, 1];
+const LIT_WHITE: Finish = [1, 0, 0.36, 1];
 const WINDOW: Finish = [0.08, 0, 1, 1];
-const WINDOW_PITCH_M = 0.95;
+/** Windows are drawn larger than life on long aircraft, so that each still covers a few pixels. */
+const WINDOW_PITCH_PER_LENGTH = 1 / 64;
+const MIN_WINDOW_PITCH_M = 0.62;
+const DOOR_SPACING_M = 19;
 
 /** Fraction of the nose length and degrees from the top of the fuselage. */
 const COCKPIT_OUTLINE: Outline = [
@@ -50,48 +54,39 @@ function paintWindowRow(
   v: number,
 ): void {
   const { length, fuselage } = proportions;
-  const halfHeight = 0.25 / (Math.PI * fuselage.height);
-  const windowCount = Math.round((end - start) / WINDOW_PITCH_M);
-  const doorInterval = Math.floor(windowCount / (length > 50 ? 3 : 1));
-  for (let index = 0; index <= windowCount; index++) {
-    const u = (start + index * WINDOW_PITCH_M) / length;
+  const pitch = Math.max(MIN_WINDOW_PITCH_M, WINDOW_PITCH_PER_LENGTH * length);
+  const halfHeight = (0.28 * pitch) / (Math.PI * fuselage.height);
+  const width = (0.5 * pitch) / length;
+  const cabinCount = Math.max(1, Math.round((end - start) / DOOR_SPACING_M));
+  const doorInterval = Math.round((end - start) / cabinCount / pitch);
+  for (let index = 0; index <= cabinCount * doorInterval; index++) {
+    const u = (start + index * pitch) / length;
     if (index % doorInterval === 0) {
       painter.fillRect(
         createGrey(0.68),
-        u - 0.3 / length,
-        u + 0.8 / length,
+        u - 0.6 * width,
+        u + 1.6 * width,
         v - 2.6 * halfHeight,
         v + 4.6 * halfHeight,
       );
       painter.fillRect(
         WHITE,
-        u - 0.2 / length,
-        u + 0.7 / length,
+        u - 0.4 * width,
+        u + 1.4 * width,
         v - 2.2 * halfHeight,
         v + 4.2 * halfHeight,
       );
     } else {
-      painter.fillRect(WINDOW, u, u + 0.5 / length, v - halfHeight, v + halfHeight);
+      painter.fillRect(WINDOW, u, u + width, v - halfHeight, v + halfHeight);
     }
   }
 }
 
 function paintFuselage(painter: Painter, proportions: AircraftProportions): void {
-  const { length, fuselage, tail } = proportions;
+  const { length, fuselage } = proportions;
   const { noseLength, upperDeck } = fuselage;
   painter.fillRect(WHITE, -1, 2);
   painter.fillRect(createGrey(0.84), -1, 2, 0.345, 0.5);
-
-  const finU = 1 - (1.5 * tail.finHeight) / length;
-  const bandWidth = tail.finHeight / length;
-  painter.fillPolygon(ACCENT, [
-    [finU + 0.05 * bandWidth, -0.1],
-    [finU + 1.2 * bandWidth, -0.1],
-    [finU + 1.05 * bandWidth, 0.08],
-    [finU + 0.35 * bandWidth, 0.51],
-    [finU - 0.5 * bandWidth, 0.51],
-    [finU + 0.05 * bandWidth, 0.08],
-  ]);
   painter.fillRect(createGrey(0.55), 0.984, 2);
   painter.fillRect(BLACK, 0.998, 2);
 
@@ -104,7 +99,7 @@ function paintFuselage(painter: Painter, proportions: AircraftProportions): void
     ]),
   );
 
-  const cabinEnd = (finU - 0.35 * bandWidth) * length;
+  const cabinEnd = length - 2.4 * fuselage.height;
   paintWindowRow(
     painter,
     proportions,
@@ -124,7 +119,7 @@ function paintWing(painter: Painter, { wing }: AircraftProportions): void {
   painter.fillRect(createGrey(0.76), -1, 0.84, 0.2, 0.41);
   painter.fillRect(createGrey(0.93), -1, 2, 0.44, 0.53);
   painter.fillRect(gap, -1, 0.85, 0.134, 0.146);
-  painter.fillRect(createGrey(0.62), 0.04, 0.87, 0.434, 0.443);
+  painter.fillRect(createGrey(0.62), 0.04, 0.87, 0.435, 0.444);
   for (const u of [kinkU, 0.63, 0.85]) painter.fillRect(gap, u - 0.002, u + 0.002, -1, 0.14);
   for (const step of listFractions(5)) {
     const u = kinkU + step * (0.63 - kinkU);
@@ -151,7 +146,7 @@ function paintFin(painter: Painter): void {
   ];
   const upperArc = steps.map((step) => getArcPoint(step, 0.5));
   const lowerArc = steps.map((step) => getArcPoint(step, 0.36)).reverse();
-  painter.fillPolygon(WHITE, [...upperArc, ...lowerArc]);
+  painter.fillPolygon(LIT_WHITE, [...upperArc, ...lowerArc]);
 }
 
 function paintNacelle(painter: Painter): void {
@@ -171,7 +166,7 @@ function paintCowling(painter: Painter): void {
 }
 
 function paintPropeller(painter: Painter): void {
-  painter.fillRect(createGrey(0.45, 0.3), 0.06, 0.94);
+  painter.fillRect(createGrey(0.7, 0.26), 0.06, 0.94);
   painter.fillRect([1, 1, 0, 0.45], 0.47, 0.53);
 }
 

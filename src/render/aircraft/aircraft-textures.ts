@@ -21,16 +21,7 @@ import {
 } from "./aircraft-mesh";
 
 export const NORMAL_MAP_SCALE = 0.5;
-
 const BLEED = CELL_PADDING / 2;
-/** The normal map is drawn shifted into each cell's padding before it is drawn in position. */
-const BLEED_OFFSETS = [
-  [-BLEED, -BLEED],
-  [BLEED, -BLEED],
-  [-BLEED, BLEED],
-  [BLEED, BLEED],
-  [0, 0],
-];
 
 function drawNormalMap(canvas: SkCanvas, mesh: AircraftMesh): void {
   const paint = Skia.Paint();
@@ -48,11 +39,15 @@ function drawNormalMap(canvas: SkCanvas, mesh: AircraftMesh): void {
         .map(([x, y, z]) => Float32Array.of((x + 1) / 2, (y + 1) / 2, (z + 1) / 2, 1)),
       indices.map((index) => index - start),
     );
-    for (const [x, y] of BLEED_OFFSETS) {
-      canvas.translate(x, y);
-      canvas.drawVertices(vertices, BlendMode.Dst, paint);
-      canvas.translate(-x, -y);
-    }
+    // The first pass is stretched over the cell's padding, which bilinear samples at the edge read.
+    const { x, y, width, height } = part.cell;
+    canvas.save();
+    canvas.translate(x - BLEED, y - BLEED);
+    canvas.scale(1 + (2 * BLEED) / width, 1 + (2 * BLEED) / height);
+    canvas.translate(-x, -y);
+    canvas.drawVertices(vertices, BlendMode.Dst, paint);
+    canvas.restore();
+    canvas.drawVertices(vertices, BlendMode.Dst, paint);
     vertices.dispose();
   }
   paint.dispose();

@@ -39,13 +39,13 @@ const SAMPLES = [
 /** Linear colours at night, in twilight and by day. */
 type ColorRamp = readonly [Vector3, Vector3, Vector3];
 const KEY_COLORS: ColorRamp = [
-  [0.15, 0.2, 0.32],
-  [0.78, 0.46, 0.27],
+  [0.25, 0.31, 0.45],
+  [1, 0.64, 0.36],
   [0.8, 0.76, 0.68],
 ];
 const SKY_COLORS: ColorRamp = [
-  [0.07, 0.095, 0.17],
-  [0.24, 0.25, 0.37],
+  [0.08, 0.105, 0.18],
+  [0.25, 0.29, 0.42],
   [0.38, 0.42, 0.5],
 ];
 const GROUND_COLORS: ColorRamp = [
@@ -77,7 +77,7 @@ function getUniforms(frame: AircraftFrame): number[] {
     ...sampleColorRamp(KEY_COLORS, daylight),
     ...sampleColorRamp(SKY_COLORS, daylight),
     ...sampleColorRamp(GROUND_COLORS, daylight),
-    Math.max(0, 1 - 1.6 * daylight),
+    Math.min(1, Math.max(0, 3 - 4 * daylight)),
   ];
 }
 

@@ -2,7 +2,7 @@ import type { AircraftProportions } from "@/core/aircraft/aircraft-proportions";
 import { addVectors, type Vector3 } from "@/core/geo/vector";
 
 import { type AircraftPart, type Loft, loftAirfoil, loftRevolution } from "./aircraft-part";
-import { attachBelowWing, getWingSection } from "./wing-geometry";
+import { getUnderwingJoint, getWingSection } from "./wing-geometry";
 
 /** Fan face, intake lip, cowl, bypass nozzle, core and exhaust plug. The livery paints these by index. */
 export const NACELLE_PROFILE = [
@@ -100,7 +100,7 @@ function buildUnderwingEngine(proportions: AircraftProportions, y: number): Airc
   };
   return {
     ...loftNacelle(placement),
-    ...attachBelowWing(section),
+    ...getUnderwingJoint(section),
     material: "nacelle",
     children: [pylon],
   };
@@ -138,7 +138,7 @@ function buildTurboprop(proportions: AircraftProportions, y: number): AircraftPa
   };
   return {
     ...loftRevolution(COWLING_PROFILE, { ...placement, segmentCount: 10 }),
-    ...attachBelowWing(getWingSection(proportions, y)),
+    ...getUnderwingJoint(getWingSection(proportions, y)),
     material: "cowling",
     children: [propeller],
   };

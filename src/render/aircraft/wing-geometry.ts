@@ -115,8 +115,8 @@ function listWingtipSections(
   }));
 }
 
-/** Makes a part that hangs below the starboard wing at `section`. */
-export function attachBelowWing(
+/** The joint of a part that hangs below the starboard wing at `section`. */
+export function getUnderwingJoint(
   section: AirfoilSection,
 ): Pick<AircraftPart, "anchor" | "jointNormal"> {
   return { anchor: section.leadingEdge, jointNormal: [0, getSlope(section.cant), -1] };
@@ -128,7 +128,7 @@ function buildFlapTrack(section: AirfoilSection): AircraftPart {
   const origin = addVectors(section.leadingEdge, [0.56 * section.chord, 0, -radius]);
   return {
     ...loftRevolution(FLAP_TRACK_PROFILE, { origin, length, radius, segmentCount: 4 }),
-    ...attachBelowWing(section),
+    ...getUnderwingJoint(section),
     material: "fairing",
     children: [],
   };
@@ -141,7 +141,13 @@ function buildLowerBlades(proportions: AircraftProportions): AircraftPart[] {
   const root = { ...tip, cant: sections[0][4], u: WINGTIP_U + 0.02 };
   const loft = loftAirfoil([root, ...listWingtipSections(proportions, sections)], [0, 0, -1]);
   return [
-    { ...loft, ...attachBelowWing(tip), material: "fin", ringCoordinates: [0.95, 1], children: [] },
+    {
+      ...loft,
+      ...getUnderwingJoint(tip),
+      material: "fin",
+      ringCoordinates: [0.95, 1],
+      children: [],
+    },
   ];
 }
 
