@@ -7,7 +7,9 @@ import {
   VertexMode,
 } from "@shopify/react-native-skia";
 
-import { addVectors, scaleVector, type Vector3 } from "@/core/geo/vector";
+import { clamp } from "@/core/films/timeline/easing";
+import { mixVectors } from "@/core/films/timeline/sphere";
+import type { Vector3 } from "@/core/geo/vector";
 
 import { listVisibleIndices } from "./aircraft-mesh";
 import { type AircraftPose, projectPositions, toModelDirection } from "./aircraft-pose";
@@ -57,10 +59,6 @@ const GROUND_COLORS: ColorRamp = [
 /** Fixed in view space, so that the visible side is lit at night wherever the camera is. */
 const MOON_DIRECTION: Vector3 = [-0.55, 0.6, 0.58];
 
-function mixVectors(a: Vector3, b: Vector3, fraction: number): Vector3 {
-  return addVectors(scaleVector(a, 1 - fraction), scaleVector(b, fraction));
-}
-
 function sampleColorRamp([night, twilight, day]: ColorRamp, daylight: number): Vector3 {
   return daylight < 0.5
     ? mixVectors(night, twilight, 2 * daylight)
@@ -77,7 +75,7 @@ function getUniforms(frame: AircraftFrame): number[] {
     ...sampleColorRamp(KEY_COLORS, daylight),
     ...sampleColorRamp(SKY_COLORS, daylight),
     ...sampleColorRamp(GROUND_COLORS, daylight),
-    Math.min(1, Math.max(0, 3 - 4 * daylight)),
+    clamp(3 - 4 * daylight, 0, 1),
   ];
 }
 

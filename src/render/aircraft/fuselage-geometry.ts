@@ -1,4 +1,5 @@
 import type { AircraftProportions } from "@/core/aircraft/aircraft-proportions";
+import { clamp, smoothstep } from "@/core/films/timeline/easing";
 import type { Vector3 } from "@/core/geo/vector";
 
 import { listFractions, type Loft } from "./aircraft-part";
@@ -17,12 +18,7 @@ interface FuselageSection {
 }
 
 function clampFraction(value: number): number {
-  return Math.min(1, Math.max(0, value));
-}
-
-function getSmoothStep(start: number, end: number, value: number): number {
-  const fraction = clampFraction((value - start) / (end - start));
-  return fraction * fraction * (3 - 2 * fraction);
+  return clamp(value, 0, 1);
 }
 
 function getTailStation({ length, fuselage }: AircraftProportions): number {
@@ -38,8 +34,7 @@ function getFuselageSection(proportions: AircraftProportions, station: number): 
 
   const top = -0.17 + 0.67 * noseCurve ** 0.72 - 0.15 * tailFraction ** 2.4;
   const bottom = -0.17 - 0.33 * noseCurve ** 0.52 + 0.72 * tailFraction ** 1.55;
-  const hump =
-    getSmoothStep(0.2, 0.8, noseFraction) * (1 - getSmoothStep(0.29, 0.45, station / length));
+  const hump = smoothstep(0.2, 0.8, noseFraction) * (1 - smoothstep(0.29, 0.45, station / length));
   return {
     centerZ: ((top + bottom) / 2) * fuselage.height,
     halfHeight: ((top - bottom) / 2) * fuselage.height,
