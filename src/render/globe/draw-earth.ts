@@ -10,6 +10,7 @@ import {
 
 import type { Projection } from "@/core/geo/camera";
 import { getVectorLength, type Vector3 } from "@/core/geo/vector";
+import { COLORS } from "@/lib/colors";
 
 import { getGroundUniforms, getViewUniforms } from "./earth-uniforms";
 import { selectLandMask, type LandMask } from "./land-mask";
@@ -27,8 +28,6 @@ export interface EarthView {
   pixelRatio?: number;
 }
 
-/** The app's background colour. */
-export const SPACE_COLOR = "#05070D";
 /** In Earth radii. The glow is drawn thicker than the real air, and thinner from low altitudes. */
 const MAX_ATMOSPHERE_HEIGHT = 0.085;
 const ATMOSPHERE_HEIGHT_PER_ALTITUDE = 0.3;
@@ -73,7 +72,7 @@ export function drawEarth(canvas: SkCanvas, earth: Earth, view: EarthView): void
     ClipOp.Intersect,
     false,
   );
-  canvas.drawColor(Skia.Color(SPACE_COLOR), BlendMode.Src);
+  canvas.drawColor(Skia.Color(COLORS.background), BlendMode.Src);
   drawStars(canvas, earth.stars, projection);
   drawSun(canvas, sunDirection, projection);
 
