@@ -1,0 +1,3 @@
+import { defineCondition } from "./controls";
+
+export const networkCondition = defineCondition("network", "Network", ["online", "offline"]);
