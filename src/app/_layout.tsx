@@ -1,0 +1,39 @@
+import { Stack } from "expo-router";
+import { ThemeProvider } from "expo-router/react-navigation";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { enableFreeze } from "react-native-screens";
+
+import { FollowingController } from "@/components/following/following-controller";
+import { RecordingBanner } from "@/components/recording/recording-banner";
+import { RecordingController } from "@/components/recording/recording-controller";
+import { useLaunch } from "@/hooks/use-launch";
+import { NAVIGATION_THEME, STACK_OPTIONS } from "@/lib/navigation-theme";
+
+export { ErrorScreen as ErrorBoundary } from "@/components/navigation/error-screen";
+
+// Keeps Flights beneath a screen that a link or a notification opens.
+export const unstable_settings = { anchor: "index" };
+
+void preventAutoHideAsync();
+enableFreeze();
+
+export default function RootLayout(): ReactNode {
+  const isReady = useLaunch();
+  if (!isReady) return null;
+  return (
+    <ThemeProvider value={NAVIGATION_THEME}>
+      <StatusBar style="light" />
+      <Stack screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="index" options={{ headerShown: false }} />
+        <Stack.Screen name="search" options={{ headerShown: false, animation: "fade" }} />
+        <Stack.Screen name="add" options={{ presentation: "modal", headerShown: false }} />
+        <Stack.Screen name="flights/[flightId]/edit" options={{ presentation: "modal" }} />
+      </Stack>
+      <RecordingBanner />
+      <RecordingController />
+      <FollowingController />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,51 @@
+import { useLingui } from "@lingui/react/macro";
+import IconSearch from "@tabler/icons-react-native/IconSearch";
+import { useMemo, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { HeaderButton } from "@/components/navigation/header-button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { SearchField } from "@/components/ui/search-field";
+import { buildFlightList, createFlightSearch } from "@/core/flights/flight-list";
+import { MINUTE_MS } from "@/core/time/durations";
+import { useFlights } from "@/hooks/use-flights";
+import { useNow } from "@/hooks/use-now";
+
+import { FlightList } from "./flight-list";
+
+export function FlightSearch({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useLingui();
+  const { top } = useSafeAreaInsets();
+  const flights = useFlights();
+  const searchFlights = useMemo(() => createFlightSearch(flights), [flights]);
+  const now = useNow(MINUTE_MS);
+  const [query, setQuery] = useState("");
+  return (
+    <View className="flex-1" style={{ paddingTop: top + 8 }}>
+      <View className="flex-row items-center gap-1 pr-1 pb-1 pl-4">
+        <View className="flex-1">
+          <SearchField
+            autoFocus
+            label={t`Search flights`}
+            placeholder={t`City, airline, number, year`}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+        <HeaderButton label={t`Cancel`} onPress={onClose} />
+      </View>
+      <FlightList
+        items={buildFlightList(searchFlights(query), now).items}
+        emptyState={
+          <EmptyState
+            icon={IconSearch}
+            title={t`No matching flights`}
+            message={t`Try a city, an airport code, an airline, a flight number or a year.`}
+            className="pt-12"
+          />
+        }
+      />
+    </View>
+  );
+}

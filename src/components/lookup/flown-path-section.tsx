@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+import type { Flight } from "@/core/flights/flight";
+
+export function FlownPathSection(_props: { flight: Flight }): ReactNode {
+  return null;
+}

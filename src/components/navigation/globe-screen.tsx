@@ -1,0 +1,71 @@
+import { Stack } from "expo-router";
+import { useHeaderHeight } from "expo-router/react-navigation";
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import Animated, {
+  interpolate,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Text } from "@/components/ui/text";
+import { COLORS } from "@/lib/colors";
+import { TRANSPARENT_HEADER_OPTIONS } from "@/lib/navigation-theme";
+
+const FADE_DISTANCE = 48;
+
+interface GlobeScreenProps {
+  /** Appears in the header once the globe has scrolled away. */
+  title: string;
+  /** The globe's share of the screen height. */
+  globeFraction: number;
+  renderGlobe: (insetTop: number) => ReactNode;
+  children: ReactNode;
+}
+
+/** A scrolling screen that starts with a globe under a transparent header. */
+export function GlobeScreen({
+  title,
+  globeFraction,
+  renderGlobe,
+  children,
+}: GlobeScreenProps): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  const headerHeight = useHeaderHeight();
+  const globeHeight = Math.round(useWindowDimensions().height * globeFraction);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+  const fadeEnd = globeHeight - headerHeight;
+  const headerStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(scrollOffset.get(), [fadeEnd - FADE_DISTANCE, fadeEnd], [0, 1], "clamp"),
+  }));
+
+  return (
+    <View className="flex-1">
+      <Stack.Screen options={{ ...TRANSPARENT_HEADER_OPTIONS, title }} />
+      <Animated.ScrollView
+        onScroll={handleScroll}
+        contentContainerStyle={{ paddingBottom: bottom + 24 }}
+      >
+        <View style={{ height: globeHeight }}>{renderGlobe(headerHeight)}</View>
+        <View className="gap-6 px-4">{children}</View>
+      </Animated.ScrollView>
+      <Animated.View
+        aria-hidden
+        style={[
+          { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
+          { height: headerHeight, paddingTop: top, backgroundColor: COLORS.background },
+          headerStyle,
+        ]}
+      >
+        <View className="flex-1 items-center justify-center px-20">
+          <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {title}
+          </Text>
+        </View>
+      </Animated.View>
+    </View>
+  );
+}

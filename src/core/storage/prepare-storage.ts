@@ -1,0 +1,15 @@
+import { failInterruptedRenders } from "@/core/films/interrupted-renders";
+import { migrateDatabase } from "@/db/migrate";
+import type { Services } from "@/services/services";
+
+import { removeUnreferencedFiles, TEMPORARY_DIRECTORY } from "./app-files";
+
+/** Runs at a foreground launch: migrates the database, then makes it and the files agree. */
+export async function prepareStorage(
+  services: Pick<Services, "database" | "fileStore">,
+): Promise<void> {
+  await migrateDatabase(services.database);
+  failInterruptedRenders(services.database);
+  services.fileStore.remove(TEMPORARY_DIRECTORY);
+  removeUnreferencedFiles(services);
+}

@@ -1,0 +1,19 @@
+declare module "*.ttf" {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module "*.jpg" {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module "*.png" {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module "*.po" {
+  import type { Messages } from "@lingui/core";
+  export const messages: Messages;
+}
