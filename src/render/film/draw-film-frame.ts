@@ -1,0 +1,44 @@
+import type { SkCanvas } from "@shopify/react-native-skia";
+
+import { getFilmScene } from "@/core/films/timeline/film-scene";
+import type { FilmTimeline } from "@/core/films/timeline/film-timeline";
+import { drawEarth } from "@/render/globe/draw-earth";
+
+import { drawAirports } from "./draw-airports";
+import { drawCounters } from "./draw-counters";
+import { drawFilmAircraft } from "./draw-film-aircraft";
+import { drawLabelLeaders, drawLabelTexts, listVisibleLabels } from "./draw-labels";
+import { drawClosing, drawOpening } from "./draw-titles";
+import { drawTrails } from "./draw-trail";
+import type { FilmResources } from "./film-resources";
+import { drawPhotoCard, drawPhotoLeader, findVisiblePhoto } from "./photo-cards";
+
+/**
+ * Draws the film at `timeSec` in 1080×1920 coordinates. The picture depends on nothing else.
+ * `pixelRatio` is the device pixels per film pixel of a scaled canvas, which antialiasing needs.
+ */
+export function drawFilmFrame(
+  canvas: SkCanvas,
+  timeline: FilmTimeline,
+  resources: FilmResources,
+  timeSec: number,
+  pixelRatio: number = 1,
+): void {
+  const scene = getFilmScene(timeline, timeSec);
+  const { projection, sunDirection } = scene;
+  const { earth, landMasks, paints } = resources;
+  const labels = listVisibleLabels(timeline, resources, scene);
+  const photo = findVisiblePhoto(timeline, resources, scene);
+
+  drawEarth(canvas, earth, { projection, sunDirection, landMasks, pixelRatio });
+  drawTrails(canvas, timeline, resources, scene);
+  drawLabelLeaders(canvas, paints, labels);
+  drawAirports(canvas, timeline, paints, scene);
+  if (photo) drawPhotoLeader(canvas, paints, photo);
+  drawFilmAircraft(canvas, timeline, resources, scene, pixelRatio);
+  drawClosing(canvas, timeline, resources, timeSec);
+  drawLabelTexts(canvas, paints, labels);
+  if (photo) drawPhotoCard(canvas, paints, photo);
+  drawCounters(canvas, timeline, resources, scene);
+  drawOpening(canvas, timeline, resources, timeSec);
+}

@@ -1,0 +1,72 @@
+import { FILM_FRAME_RATE } from "@/core/films/timeline/film-input";
+import type { VideoEncoder, VideoEncoderSession } from "@/services/video-encoder";
+
+import { createFrameSurface, type FrameSurface } from "./frame-surface";
+import type { LoadedFilm } from "./load-film";
+
+/** Bits per second. */
+export const FILM_BIT_RATE = 10_000_000;
+
+export interface FilmExport {
+  film: LoadedFilm;
+  encoder: VideoEncoder;
+  /** The MP4 file to write, relative to the file store's root. */
+  path: string;
+  signal?: AbortSignal;
+  /** Called after each frame with the fraction of the frames that are done. */
+  onProgress?: (fraction: number) => void;
+  /** Of 1080×1920. */
+  scale?: number;
+}
+
+/** React Native's AbortSignal has no `throwIfAborted`. */
+function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted)
+    throw Object.assign(new Error("The film export was aborted."), { name: "AbortError" });
+}
+
+/** A timer, unlike a resolved promise, lets touches and renders run. */
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+async function encodeFrames(
+  { film, signal, onProgress }: FilmExport,
+  surface: FrameSurface,
+  session: VideoEncoderSession,
+): Promise<void> {
+  const frameCount = film.timeline.lengthSec * FILM_FRAME_RATE;
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
+    throwIfAborted(signal);
+    const pixels = surface.renderFrame(film, frameIndex / FILM_FRAME_RATE);
+    await Promise.all([session.appendFrame(pixels), yieldToEventLoop()]);
+    onProgress?.((frameIndex + 1) / frameCount);
+  }
+  throwIfAborted(signal);
+}
+
+/** Renders and encodes every frame. After an abort or an error it leaves no file, and rejects. */
+export async function exportFilm(filmExport: FilmExport): Promise<void> {
+  const { encoder, path, signal, scale } = filmExport;
+  throwIfAborted(signal);
+  const surface = createFrameSurface(scale);
+  let session: VideoEncoderSession | null = null;
+  try {
+    const { width, height } = surface;
+    session = await encoder.open({
+      path,
+      width,
+      height,
+      frameRate: FILM_FRAME_RATE,
+      bitRate: FILM_BIT_RATE,
+    });
+    await encodeFrames(filmExport, surface, session);
+    await session.finish();
+  } catch (error) {
+    // A failure of the clean-up must not hide the error that caused it.
+    await session?.cancel().catch(() => {});
+    throw error;
+  } finally {
+    surface.dispose();
+  }
+}

@@ -1,0 +1,86 @@
+import { Skia, TileMode, type SkPaint } from "@shopify/react-native-skia";
+
+import { FILM_HEIGHT_PX } from "@/core/films/timeline/film-input";
+import { CLOSING_FIGURES_TOP } from "@/core/films/timeline/film-layout";
+
+import { FILM_COLORS } from "./film-colors";
+import { createPaint, type PaintOptions } from "./paints";
+import { createRibbonPaint, type RibbonStyle } from "./ribbon";
+
+export const CLOSING_SCRIM_TOP = CLOSING_FIGURES_TOP - 190;
+
+const PLAIN_PAINTS = {
+  sprite: { color: "white" },
+  text: { color: FILM_COLORS.text },
+  mutedText: { color: FILM_COLORS.muted },
+  barFlown: { color: FILM_COLORS.accent, strokeWidth: 5 },
+  barRemaining: { color: FILM_COLORS.text, strokeWidth: 3 },
+  leader: { color: FILM_COLORS.text, strokeWidth: 2.5 },
+  dotOutline: { color: FILM_COLORS.background },
+  dotsAhead: { color: FILM_COLORS.text, strokeWidth: 6 },
+  airportRing: { color: FILM_COLORS.accent },
+  ripple: { color: FILM_COLORS.accent, strokeWidth: 4 },
+} satisfies Record<string, PaintOptions>;
+
+const RIBBON_PAINTS = {
+  trailCore: { centerColor: [1, 0.93, 0.72, 1], edgeColor: [1, 0.66, 0.2, 1], solidFraction: 0.62 },
+  trailGlow: {
+    centerColor: [1, 0.62, 0.16, 0.55],
+    edgeColor: [1, 0.52, 0.1, 0.2],
+    solidFraction: 0,
+  },
+  curtain: {
+    centerColor: [1, 0.68, 0.26, 0.26],
+    edgeColor: [1, 0.68, 0.26, 0.14],
+    solidFraction: 0,
+  },
+  contrail: { centerColor: [1, 1, 1, 0.9], edgeColor: [0.92, 0.96, 1, 0.6], solidFraction: 0.1 },
+} satisfies Record<string, RibbonStyle>;
+
+/** Made once per film. Drawing code sets the alpha of a paint that fades before each use. */
+export type FilmPaints = Record<
+  keyof typeof PLAIN_PAINTS | keyof typeof RIBBON_PAINTS | "bridge" | "scrim",
+  SkPaint
+>;
+
+function createBridgePaint(): SkPaint {
+  const paint = createPaint({ color: FILM_COLORS.accent, strokeWidth: 7 });
+  const dashes = Skia.PathEffect.MakeDash([14, 20]);
+  paint.setPathEffect(dashes);
+  dashes.dispose();
+  return paint;
+}
+
+/** Darkens the ground under the closing figures. */
+function createScrimPaint(): SkPaint {
+  const [red, green, blue] = Skia.Color(FILM_COLORS.background);
+  const shader = Skia.Shader.MakeLinearGradient(
+    { x: 0, y: CLOSING_SCRIM_TOP },
+    { x: 0, y: FILM_HEIGHT_PX },
+    [0, 0.08, 0.36, 0.7, 0.84, 0.9].map((alpha) => Float32Array.of(red, green, blue, alpha)),
+    [0, 0.08, 0.18, 0.3, 0.46, 1],
+    TileMode.Clamp,
+  );
+  const paint = Skia.Paint();
+  paint.setShader(shader);
+  paint.setDither(true);
+  shader.dispose();
+  return paint;
+}
+
+export function createFilmPaints(): FilmPaints {
+  return {
+    ...mapValues(PLAIN_PAINTS, createPaint),
+    ...mapValues(RIBBON_PAINTS, createRibbonPaint),
+    bridge: createBridgePaint(),
+    scrim: createScrimPaint(),
+  };
+}
+
+function mapValues<Name extends string, Style>(
+  styles: Record<Name, Style>,
+  create: (style: Style) => SkPaint,
+): Record<Name, SkPaint> {
+  const entries = Object.entries<Style>(styles).map(([name, style]) => [name, create(style)]);
+  return Object.fromEntries(entries);
+}

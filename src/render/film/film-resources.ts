@@ -1,0 +1,80 @@
+import type { FilmTimeline } from "@/core/films/timeline/film-timeline";
+import {
+  createAircraftResources,
+  disposeAircraftResources,
+  type AircraftResources,
+} from "@/render/aircraft/aircraft-resources";
+import { createLandMasks, disposeLandMasks, type LandMask } from "@/render/globe/land-mask";
+import { loadEarth, type Earth } from "@/render/globe/load-earth";
+import type { RouteLine } from "@/render/globe/route-line";
+
+import { createAircraftIcon } from "./aircraft-icon";
+import { createCounterResources, type CounterResources } from "./counter-resources";
+import { loadFilmFonts } from "./film-fonts";
+import { createFilmPaints, type FilmPaints } from "./film-paints";
+import { getFilmText } from "./film-text";
+import { createLabelSprite } from "./label-sprites";
+import type { Sprite } from "./sprite";
+import { createClosingCard, createOpeningTitle, type TitlePart } from "./title-sprites";
+
+export interface FilmResources {
+  earth: Earth;
+  landMasks: LandMask[];
+  aircraft: AircraftResources;
+  aircraftShadow: Sprite;
+  paints: FilmPaints;
+  counters: CounterResources;
+  openingTitle: TitlePart[];
+  closingCard: TitlePart[];
+  /** In the order of the timeline's legs. */
+  routeLines: RouteLine[];
+  /** In the order of the timeline's labels. */
+  labelSprites: Sprite[];
+  /** By photo id. */
+  photoCards: Map<string, Sprite>;
+}
+
+/** Takes ownership of `photoCards`. */
+export async function createFilmResources(
+  timeline: FilmTimeline,
+  photoCards: Map<string, Sprite>,
+): Promise<FilmResources> {
+  const [earth, fonts] = await Promise.all([loadEarth("full"), loadFilmFonts()]);
+  const airports = timeline.legs.flatMap(({ flight }) => [
+    flight.departureAirport,
+    flight.arrivalAirport,
+  ]);
+  const text = getFilmText(timeline);
+  return {
+    earth,
+    landMasks: await createLandMasks(airports),
+    aircraft: createAircraftResources(),
+    aircraftShadow: createAircraftIcon(128, { color: "black", blurSigma: 2.5 }),
+    paints: createFilmPaints(),
+    counters: createCounterResources(fonts, timeline),
+    openingTitle: createOpeningTitle(fonts, text),
+    closingCard: createClosingCard(fonts, text),
+    routeLines: timeline.legs.map(({ path: { trail } }) => ({
+      positions: trail.flatMap((vertex) => vertex.position),
+      isBridged: trail.map((vertex) => vertex.isBridged),
+    })),
+    labelSprites: timeline.labels.map((label) => createLabelSprite(fonts, label)),
+    photoCards,
+  };
+}
+
+export function disposeFilmResources(resources: FilmResources): void {
+  const { counters } = resources;
+  const sprites = [
+    resources.aircraftShadow,
+    ...resources.labelSprites,
+    ...resources.photoCards.values(),
+    ...Object.values(counters.sprites),
+    ...[...resources.openingTitle, ...resources.closingCard].map((part) => part.sprite),
+  ];
+  for (const sprite of sprites) sprite.image.dispose();
+  for (const object of [...Object.values(resources.paints), ...Object.values(counters.fonts)])
+    object.dispose();
+  disposeLandMasks(resources.landMasks);
+  disposeAircraftResources(resources.aircraft);
+}

@@ -1,0 +1,39 @@
+import {
+  BlurStyle,
+  PaintStyle,
+  Skia,
+  StrokeCap,
+  StrokeJoin,
+  type SkPaint,
+} from "@shopify/react-native-skia";
+
+export interface PaintOptions {
+  color: string;
+  /** Strokes instead of filling. */
+  strokeWidth?: number;
+  blurSigma?: number;
+}
+
+export function createPaint({ color, strokeWidth, blurSigma }: PaintOptions): SkPaint {
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color(color));
+  if (strokeWidth) {
+    paint.setStyle(PaintStyle.Stroke);
+    paint.setStrokeWidth(strokeWidth);
+    paint.setStrokeCap(StrokeCap.Round);
+    paint.setStrokeJoin(StrokeJoin.Round);
+  }
+  if (blurSigma) {
+    const blur = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, blurSigma, true);
+    paint.setMaskFilter(blur);
+    blur.dispose();
+  }
+  return paint;
+}
+
+/** Runs `draw` with a paint that is disposed of afterwards. */
+export function withPaint(options: PaintOptions, draw: (paint: SkPaint) => void): void {
+  const paint = createPaint(options);
+  draw(paint);
+  paint.dispose();
+}
