@@ -1,7 +1,8 @@
 CREATE TABLE `attributions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`text` text NOT NULL,
-	`url` text
+	`url` text NOT NULL,
+	`license` text
 );
 --> statement-breakpoint
 CREATE TABLE `film_flights` (
