@@ -4,8 +4,7 @@ const { withUniwindConfig } = require("uniwind/metro");
 /** The Metro configuration that the app and the dev entry share. */
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
-  config.transformer.babelTransformerPath = require.resolve("@lingui/metro-transformer/expo");
-  config.resolver.sourceExts.push("po", "sql");
+  config.resolver.sourceExts.push("sql");
   // Uniwind resolves these paths against the working directory, which is the repository root.
   return withUniwindConfig(config, {
     cssEntryFile: "./src/global.css",

@@ -20,6 +20,7 @@
   --color-border: #232a38;
   --color-foreground: #f4efe6;
   --color-muted: #9aa1b0;
+  --color-placeholder: #788092;
   --color-primary: #f5a843;
   --color-on-primary: #1a1003;
   --color-live: #4ade8b;

@@ -11,8 +11,6 @@ jest.mock("react-native-keyboard-controller", () =>
 );
 // expo-router's testing library mocks Reanimated with this path, which lacks much of the API.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
-// Messages fall back to their source text.
-jest.mock("@/locales/en.po", () => ({ messages: {} }));
 jest.mock("expo-localization", () => ({
   useLocales: () => [{ measurementSystem: "metric" }],
   useCalendars: () => [{ uses24hourClock: true }],

@@ -7,6 +7,7 @@ import { AppRoot } from "@/app-root";
 import { DRIZZLE_CONFIG } from "@/db/database";
 
 import "../sample-flights";
+import "../sample-lookups";
 import { getDevApiUrl } from "../api-url";
 import { FakeDialogHost } from "../fakes/dialog-host";
 import { createFakeServices } from "../fakes/services";

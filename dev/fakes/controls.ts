@@ -14,7 +14,7 @@ export interface Condition<Value extends string = string> {
 export interface DevAction {
   key: string;
   label?: string;
-  run(services: Services, argument?: never): unknown;
+  run(services: Services, argument: never): unknown;
 }
 
 const conditions = new Map<string, Condition>();

@@ -6,6 +6,7 @@ import { defineLocationTask } from "@/device/location-task";
 import { createDeviceServices } from "@/device/services";
 
 import "../sample-flights";
+import "../sample-lookups";
 import { getDevApiUrl } from "../api-url";
 import { getPhoneOverrides } from "../fakes/following-services";
 import { DevPanel } from "../panel/dev-panel";

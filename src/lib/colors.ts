@@ -6,6 +6,7 @@ export const COLORS = {
   border: "#232a38",
   foreground: "#f4efe6",
   muted: "#9aa1b0",
+  placeholder: "#788092",
   primary: "#f5a843",
   onPrimary: "#1a1003",
   live: "#4ade8b",

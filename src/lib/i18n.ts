@@ -1,6 +1,6 @@
 import { i18n } from "@lingui/core";
 
-import { messages } from "@/locales/en.po";
+import { messages } from "@/locales/en";
 
 i18n.loadAndActivate({ locale: "en", messages });
 

@@ -12,8 +12,3 @@ declare module "*.png" {
   const assetId: number;
   export default assetId;
 }
-
-declare module "*.po" {
-  import type { Messages } from "@lingui/core";
-  export const messages: Messages;
-}

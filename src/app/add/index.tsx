@@ -1,8 +1,16 @@
-import { router } from "expo-router";
+import { useLingui } from "@lingui/react/macro";
+import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/ui/button";
+import { LookupForm } from "@/components/lookup/lookup-form";
+import { renderCancelButton } from "@/components/navigation/header-button";
 
 export default function AddByNumberRoute(): ReactNode {
-  return <Button label="Add by airport" onPress={() => router.push("/add/airport")} />;
+  const { t } = useLingui();
+  return (
+    <>
+      <Stack.Screen options={{ title: t`Add flight`, headerLeft: renderCancelButton }} />
+      <LookupForm />
+    </>
+  );
 }

@@ -1,13 +1,13 @@
 import { useLingui } from "@lingui/react/macro";
-import IconBuildingAirport from "@tabler/icons-react-native/IconBuildingAirport";
 import IconMovie from "@tabler/icons-react-native/IconMovie";
-import IconPlaneTilt from "@tabler/icons-react-native/IconPlaneTilt";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
 import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { FilmsSection } from "@/components/films/films-section";
+import { AircraftCard } from "@/components/flights/aircraft-card";
+import { FlightHeading } from "@/components/flights/flight-heading";
 import { RouteGlobe } from "@/components/flights/route-globe";
 import { RouteStatusBadge } from "@/components/flights/route-status-badge";
 import { Timetable } from "@/components/flights/timetable";
@@ -21,26 +21,11 @@ import { RecordingsSection } from "@/components/recording/recordings-section";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
-import { Section } from "@/components/ui/section";
-import { Text } from "@/components/ui/text";
 import type { Flight } from "@/core/flights/flight";
 import { useAircraftMarker } from "@/hooks/use-aircraft-marker";
 import { useDeleteFlight } from "@/hooks/use-delete-flight";
 import { useFlightRoute } from "@/hooks/use-flights";
-import { formatCityPair, formatNumberAndDate } from "@/utils/flight-text";
-
-function AircraftSection({ flight }: { flight: Flight }): ReactNode {
-  const { t } = useLingui();
-  if (!flight.aircraftType && !flight.airline) return null;
-  return (
-    <Section title={t`Aircraft`}>
-      <RowGroup>
-        {flight.aircraftType && <Row icon={IconPlaneTilt} label={flight.aircraftType} />}
-        {flight.airline && <Row icon={IconBuildingAirport} label={flight.airline} />}
-      </RowGroup>
-    </Section>
-  );
-}
+import { formatCityPair } from "@/utils/flight-text";
 
 export function FlightDetail({ flight }: { flight: Flight }): ReactNode {
   const { t } = useLingui();
@@ -76,22 +61,7 @@ export function FlightDetail({ flight }: { flight: Flight }): ReactNode {
         }}
       />
       <View className="gap-3">
-        <View className="gap-1">
-          <View className="flex-row flex-wrap items-center justify-between gap-2">
-            <Text variant="mono" className="text-muted">
-              {formatNumberAndDate(flight, { hasWeekday: true })}
-            </Text>
-            <RouteStatusBadge source={flight.routeSource} />
-          </View>
-          <Text
-            variant="display"
-            role="heading"
-            className="text-[30px] leading-[36px]"
-            maxFontSizeMultiplier={1.3}
-          >
-            {cityPair}
-          </Text>
-        </View>
+        <FlightHeading flight={flight} badge={<RouteStatusBadge source={flight.routeSource} />} />
         <Timetable
           flight={flight}
           durationMin={flight.durationMin}
@@ -106,7 +76,7 @@ export function FlightDetail({ flight }: { flight: Flight }): ReactNode {
       <FollowSection flight={flight} />
       <FilmsSection flight={flight} />
       <PhotosSection flight={flight} />
-      <AircraftSection flight={flight} />
+      <AircraftCard flight={flight} />
       <RecordingsSection flight={flight} />
       <FlownPathSection flight={flight} />
       <RowGroup>

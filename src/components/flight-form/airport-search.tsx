@@ -1,5 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
@@ -9,6 +9,7 @@ import { SearchField } from "@/components/ui/search-field";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { getAirportCode, type Airport } from "@/core/airports/airport";
+import { loadAirportTable } from "@/core/airports/airport-table";
 import { isAirportClosed } from "@/core/airports/find-airport";
 import { searchAirports } from "@/core/airports/search";
 import { listRecentAirports } from "@/core/flights/flight-list";
@@ -48,6 +49,9 @@ export function AirportSearch({ label, onSelect }: AirportSearchProps): ReactNod
   const airports = hasQuery
     ? searchAirports(query).slice(0, RESULT_COUNT)
     : listRecentAirports(flights, RECENT_AIRPORT_COUNT);
+
+  // Loads while the keyboard opens, so that the first keystroke does not wait for it.
+  useEffect(() => void loadAirportTable(), []);
 
   function selectAirport(airport: Airport): void {
     setQuery("");

@@ -1,7 +1,58 @@
-import type { ReactNode } from "react";
+import { useLingui } from "@lingui/react/macro";
+import IconBroadcast from "@tabler/icons-react-native/IconBroadcast";
+import { useState, type ReactNode } from "react";
 
+import { Card } from "@/components/ui/card";
+import { Row } from "@/components/ui/row";
 import type { Flight } from "@/core/flights/flight";
+import { canRequestFlownPath, requestFlownPath } from "@/core/lookup/flown-path";
+import { savePublicPath } from "@/core/lookup/save-path";
+import { getRemainingRegistrations } from "@/core/settings/entitlement";
+import { useAction } from "@/hooks/use-action";
+import { useLocalQuery } from "@/hooks/use-local-query";
+import { usePathQuestion } from "@/hooks/use-path-question";
+import { useServices } from "@/hooks/use-services";
+import { useEntitlement } from "@/hooks/use-settings";
+import { getErrorCodeMessage } from "@/lib/error-messages";
+import { showSuccessToast } from "@/lib/toast";
 
-export function FlownPathSection(_props: { flight: Flight }): ReactNode {
-  return null;
+import { describeMissingPath } from "./path-text";
+
+export function FlownPathSection({ flight }: { flight: Flight }): ReactNode {
+  const { t } = useLingui();
+  const services = useServices();
+  const askAboutPath = usePathQuestion();
+  const [outcome, setOutcome] = useState<string | null>(null);
+  const isAffordable =
+    getRemainingRegistrations(useEntitlement()) > 0 || flight.hasUsedRegistration;
+  const isOffered = useLocalQuery(["flown-path-offer", flight], ({ database, clock }) =>
+    canRequestFlownPath(database, flight, clock.now()),
+  );
+
+  const getPath = useAction(async () => {
+    const path = await requestFlownPath(services, flight.id);
+    setOutcome(path.status === "found" ? null : describeMissingPath(path.status));
+    if (path.status !== "found") return;
+    if (!flight.hasUsedRegistration && !(await askAboutPath({ canSaveWithoutPath: false }))) return;
+    savePublicPath(services.database, flight.id, path);
+    showSuccessToast(t`Flight path saved`);
+  });
+
+  if (!isOffered) return null;
+  return (
+    <Card aria-live="polite">
+      <Row
+        icon={IconBroadcast}
+        label={t`Get flown path`}
+        detail={
+          isAffordable
+            ? (outcome ?? t`The route really flown, and the actual times`)
+            : getErrorCodeMessage("no_registrations_left")
+        }
+        isDisabled={!isAffordable}
+        isLoading={getPath.isPending}
+        onPress={getPath.run}
+      />
+    </Card>
+  );
 }

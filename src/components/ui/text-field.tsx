@@ -16,7 +16,7 @@ export function Input({ className, ...props }: InputProps): ReactNode {
       keyboardAppearance="dark"
       autoCorrect={false}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      placeholderTextColor={COLORS.muted}
+      placeholderTextColor={COLORS.placeholder}
       selectionColor={COLORS.primary}
       className={cn("min-h-11 p-0 font-sans text-[17px] text-foreground outline-0", className)}
       {...props}

@@ -4,5 +4,7 @@ import { sqliteTable, text } from "drizzle-orm/sqlite-core";
 export const attributions = sqliteTable("attributions", {
   id: text().primaryKey(),
   text: text().notNull(),
-  url: text(),
+  url: text().notNull(),
+  /** Set for a source whose licence also requires the credit in a film. */
+  license: text(),
 });

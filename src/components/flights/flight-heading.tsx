@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Text } from "@/components/ui/text";
+import type { FlightInput } from "@/core/flights/flight";
+import { formatCityPair, formatNumberAndDate } from "@/utils/flight-text";
+
+/** Number, date and `badge` above the city pair. */
+export function FlightHeading({
+  flight,
+  badge,
+}: {
+  flight: FlightInput;
+  badge: ReactNode;
+}): ReactNode {
+  return (
+    <View className="gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="mono" className="text-muted">
+          {formatNumberAndDate(flight, { hasWeekday: true })}
+        </Text>
+        {badge}
+      </View>
+      <Text
+        variant="display"
+        role="heading"
+        className="text-[30px] leading-[36px]"
+        maxFontSizeMultiplier={1.3}
+      >
+        {formatCityPair(flight)}
+      </Text>
+    </View>
+  );
+}
