@@ -17,7 +17,7 @@ export const pathPointSchema = z
   .object({
     lat: latitudeSchema,
     lon: longitudeSchema,
-    altM: z.number().nullable().describe("Pressure altitude in metres; 0 on the ground."),
+    altM: z.number().nullable().describe("Pressure altitude in metres."),
     t: instantSchema,
   })
   .meta({ id: "PathPoint" });

@@ -1,0 +1,95 @@
+import { selectFollowedLeg } from "../../db/queries/followed-legs.ts";
+import {
+  deleteFollow,
+  type FollowChanges,
+  selectLegOfFollow,
+  upsertFollow,
+} from "../../db/queries/follows.ts";
+import type { Follow, FollowedLeg } from "../../db/schema.ts";
+import type { Dependencies } from "../../dependencies.ts";
+import type { FollowRequest, FollowResponse } from "../../schemas/follow.ts";
+import { ApiError } from "../errors.ts";
+import type { LegFinder } from "../lookup/leg-finder.ts";
+import type { FollowKey } from "../types.ts";
+import { getFlightStatus, hasFlightEnded } from "./flight-status.ts";
+
+export const MAX_FOLLOWS_PER_INSTALL = 20;
+
+function getTokenChanges(
+  { tokenType, pushToken }: FollowRequest,
+  existingFollow: Follow | undefined,
+  now: Date,
+): FollowChanges {
+  if (tokenType === "start") return { startToken: pushToken };
+  if (existingFollow?.activityStartedAt && existingFollow.updateToken === pushToken) return {};
+  return {
+    updateToken: pushToken,
+    activityStartedAt: now,
+    pushedProps: null,
+    pushedAt: null,
+    failureCount: 0,
+    retryAt: null,
+  };
+}
+
+/** A leg that is already followed needs no upstream, so a new token is saved during an outage. */
+async function loadFollowedLeg(
+  { database }: Dependencies,
+  legFinder: LegFinder,
+  lookupId: string,
+  now: Date,
+): Promise<FollowedLeg> {
+  const storedLeg = await selectFollowedLeg(database, lookupId);
+  if (storedLeg) return { ...storedLeg, lastFollowedAt: now };
+  const { leg } = await legFinder.getLeg(lookupId);
+  return {
+    lookupId,
+    leg,
+    lastPosition: null,
+    refreshedAt: now,
+    nextCycleAt: now,
+    lastFollowedAt: now,
+  };
+}
+
+export async function saveFollow(
+  dependencies: Dependencies,
+  legFinder: LegFinder,
+  request: FollowRequest & FollowKey,
+): Promise<FollowResponse> {
+  const { installId, flightId, lookupId } = request;
+  const now = new Date(dependencies.getNow());
+  const followedLeg = await loadFollowedLeg(dependencies, legFinder, lookupId, now);
+  const status = getFlightStatus(followedLeg, now.getTime());
+  if (hasFlightEnded(status, now.getTime())) {
+    throw new ApiError("flight_ended", `${lookupId} is ${status.phase}`);
+  }
+
+  const isSaved = await upsertFollow(dependencies.database, {
+    key: { installId, flightId },
+    followedLeg,
+    maxFollowCount: MAX_FOLLOWS_PER_INSTALL,
+    getChanges: (existingFollow) => getTokenChanges(request, existingFollow, now),
+  });
+  if (!isSaved) {
+    const message = `An install can follow at most ${MAX_FOLLOWS_PER_INSTALL} flights`;
+    throw new ApiError("follow_limit_reached", message);
+  }
+  return { flightId, lookupId, status };
+}
+
+export async function getFollow(
+  { database, getNow }: Dependencies,
+  key: FollowKey,
+): Promise<FollowResponse> {
+  const followedLeg = await selectLegOfFollow(database, key);
+  if (!followedLeg) {
+    throw new ApiError("follow_not_found", `This install does not follow flight ${key.flightId}`);
+  }
+  const status = getFlightStatus(followedLeg, getNow());
+  return { flightId: key.flightId, lookupId: followedLeg.lookupId, status };
+}
+
+export function endFollow({ database }: Dependencies, key: FollowKey): Promise<void> {
+  return deleteFollow(database, key);
+}

@@ -1,0 +1,12 @@
+import { Router } from "express";
+
+import type { PathFinder } from "../core/path/path-finder.ts";
+import { pathParamsSchema } from "../schemas/path.ts";
+import { applyDeadline } from "./deadline.ts";
+
+export function createPathRouter(pathFinder: PathFinder): Router {
+  return Router().get("/path/:lookupId", async (request, response) => {
+    const { lookupId } = pathParamsSchema.parse(request.params);
+    response.json(await applyDeadline(pathFinder.getPath(lookupId)));
+  });
+}
