@@ -6,9 +6,9 @@ import { writeImage } from "./lib/command";
 
 const SIZE_PX = 1024;
 const TOWN_CELL_COUNT = 72;
-const VILLAGE_COUNT = 42_000;
+const VILLAGE_COUNT = 70_000;
 /** The shader divides by this mean. */
-const MEAN_LIGHT = 0.1;
+const MEAN_LIGHT = 0.08;
 
 type Field = Float32Array;
 
@@ -89,7 +89,7 @@ function createGroundCover(): Field {
   const cover = createField((x, y) => {
     let sum = 0;
     for (const cellCount of [17, 35, 73, 149, 307]) {
-      sum += (sampleNoise(x, y, cellCount, 6) * 4) / cellCount ** 0.35;
+      sum += (sampleNoise(x, y, cellCount, 6) * 1.1) / cellCount ** 0.12;
     }
     // The tanh gives patches an edge, as woods have among fields.
     return Math.tanh(sum * 2.2) * 0.55 + sum * 0.45 + sampleNoise(x, y, 461, 7) * 0.6;
@@ -133,19 +133,25 @@ function createLights(): Field {
       getTown(column, row + 1),
       getTown(column + 1, row + 1),
     ];
-    for (const neighbor of neighbors.filter((other) => other.size + town.size > 0.45)) {
+    for (const neighbor of neighbors.filter((other) => other.size + town.size > 0.75)) {
       const length = Math.hypot(neighbor.x - town.x, neighbor.y - town.y);
       for (let step = 0; step < length; step += 0.7) {
         const x = town.x + ((neighbor.x - town.x) * step) / length;
         const y = town.y + ((neighbor.y - town.y) * step) / length;
         const [bendX, bendY] = [sampleNoise(x, y, 83, 12), sampleNoise(x, y, 83, 13)];
-        addLight(field, x + 2 * bendX, y + 2 * bendY, 0.6, 0.13 * (1 + sampleNoise(x, y, 331, 14)));
+        addLight(
+          field,
+          x + 2 * bendX,
+          y + 2 * bendY,
+          0.55,
+          0.07 * (1 + sampleNoise(x, y, 331, 14)),
+        );
       }
     }
   }
   for (let index = 0; index < VILLAGE_COUNT; index++) {
     const [x, y] = [hashIntegers(index, 0, 15) * SIZE_PX, hashIntegers(index, 1, 15) * SIZE_PX];
-    addLight(field, x, y, 0.65, 0.1 + 0.7 * hashIntegers(index, 2, 15) ** 4);
+    addLight(field, x, y, 0.55, 0.1 + 0.7 * hashIntegers(index, 2, 15) ** 4);
   }
   const gain = MEAN_LIGHT / getMean(field);
   return field.map((value) => value * gain);

@@ -26,10 +26,10 @@ float3 getAirLight(float density, float sunSine, float3 ray) {
   float3 light = mix(float3(0.07, 0.15, 0.36), float3(0.2, 0.47, 1.0), daylight) * density
     + mix(float3(0.03, 0.08, 0.08), float3(0.5, 0.4, 0.04), daylight * daylight) * dense;
 
-  float twilight = saturate(1.0 - abs(sunSine + 0.02) * 4.2);
+  float twilight = saturate(1.0 - abs(sunSine - 0.02) * 3.2);
   float forwardScatter = saturate(dot(ray, sun) * 0.5 + 0.5);
   float warmth = twilight * twilight * (0.25 + 1.1 * forwardScatter * forwardScatter);
-  return light + float3(0.95, 0.26, -0.3) * (warmth * dense);
+  return light + (float3(0.6, 0.2, -0.3) * dense + float3(0.35, 0.06, -0.08) * density) * warmth;
 }
 `;
 
@@ -41,7 +41,7 @@ half4 main(float2 point) {
   float3 ray = getRay(point);
   float3 closest = eye - dot(eye, ray) * ray;
   float height = saturate((length(closest) - 1.0) / atmosphereHeight);
-  float density = (0.72 * exp(-height * 17.0) + 0.28 * exp(-height * 3.4)) * (1.0 - height * height);
+  float density = (0.55 * exp(-height * 13.0) + 0.45 * exp(-height * 3.2)) * (1.0 - height * height);
   float3 light = getAirLight(density, dot(closest, sun), ray);
   return half4(max(light + getDither(point), 0.0), 1.0);
 }
@@ -58,7 +58,7 @@ uniform float routeOpacity;
 
 // Each image spans the unit square.
 uniform shader dayImage;
-uniform shader lightsImage;
+uniform shader lightsCloudsImage;
 uniform shader terrainImage;
 uniform shader detailImage;
 uniform shader maskImage;
@@ -66,7 +66,7 @@ uniform shader routeImage;
 
 const float PI = 3.14159265;
 const float DETAIL_TILES_PER_TURN = 48.0;
-const float DETAIL_MEAN_LIGHT = 0.1;
+const float DETAIL_MEAN_LIGHT = 0.08;
 // terrainImage is 0.5 on the coast and changes by 0.1 per texel up to COAST_BAND. Beyond that it
 // holds ruggedness on land and depth at sea.
 const float COAST_BAND = 0.15;
@@ -87,32 +87,33 @@ float getLandCoverage(float2 angles, float coast, float roughness, float footpri
 
 float3 getLandColor(float2 uv, float coast, float2 detail) {
   float3 color = dayImage.eval(uv).rgb;
-  color = mix(color, sqrt(color), 0.66);
   float ruggedness = saturate((coast - COAST_BAND) / (0.5 - COAST_BAND));
   float vegetation = saturate(1.25 - color.r * 1.55);
-  color *= 1.0 + detail.x * (0.1 + 0.85 * ruggedness);
-  return color * (1.0 + detail.y * vegetation * float3(0.72, 0.46, 0.4));
+  color *= 1.0 + detail.x * (0.12 + 0.95 * ruggedness);
+  return color * (1.0 + detail.y * vegetation * float3(0.8, 0.52, 0.45));
 }
 
 float3 getWaterColor(float coast, float2 detail) {
   float depth = saturate((-coast - COAST_BAND) / (0.5 - COAST_BAND));
   float shore = saturate(1.0 + coast / COAST_BAND + detail.y * 0.35);
-  float3 color = mix(float3(0.05, 0.27, 0.45), float3(0.02, 0.115, 0.29), depth);
-  return color * (1.0 + detail.x * 0.07) + float3(0.03, 0.11, 0.06) * (shore * shore);
+  float3 color = mix(float3(0.035, 0.215, 0.37), float3(0.015, 0.095, 0.245), depth);
+  return color * (1.0 + detail.y * 0.07) + float3(0.035, 0.13, 0.075) * (shore * shore);
 }
 
 float3 getGlint(float3 normal, float3 ray, float sunSine, float viewCosine, float ripple) {
   float alignment = dot(normal, normalize(sun - ray));
   float lobe = 1.0 / (1.0 + (1.0 - alignment) * 55.0);
-  float strength = lobe * lobe * (0.4 - 0.2 * viewCosine) * (1.0 + ripple * 0.5);
+  float strength = lobe * lobe * (0.4 - 0.2 * viewCosine) * (1.0 + ripple * 0.3);
   float3 tint = mix(float3(1.5, 0.8, 0.3), float3(0.85, 0.9, 0.85), saturate(sunSine * 2.2));
   return tint * (strength * saturate(sunSine * 12.0));
 }
 
-float3 getCityLight(float radiance, float pattern, float land) {
-  float towns = mix(pattern / DETAIL_MEAN_LIGHT, 1.0, 0.12 + 0.4 * radiance * radiance);
-  float exposure = radiance * (0.5 + radiance) * (0.22 + 1.25 * towns * land);
-  float3 light = exposure * float3(1.9, 0.98, 0.36);
+float3 getCityLight(float radiance, float pattern, float land, float footprint) {
+  float towns = mix(pattern / DETAIL_MEAN_LIGHT, 1.0, 0.1 + 0.25 * radiance * radiance);
+  // From afar the mipmaps average cities with the dark land around them, which this gain restores.
+  float gain = min(0.24 + footprint * 900.0, 1.3);
+  float exposure = radiance * (gain + radiance * radiance * 0.62) * (0.14 + towns * land);
+  float3 light = exposure * float3(1.9, 1.0, 0.34);
   return light * inversesqrt(1.0 + light * light);
 }
 
@@ -146,22 +147,28 @@ half4 main(float2 point) {
     albedo = mix(albedo, getLandColor(warpedUv, coast, detail.xy), land);
   }
 
+  // Lights are above the middle level, and clouds below it.
+  float overlay = lightsCloudsImage.eval(warpedUv).r * 2.0 - 1.004;
+  float cloud = saturate(-overlay * (1.15 + detail.y * 0.7) + min(detail.y, 0.0) * 0.16 - 0.015) * 0.9;
+  albedo = mix(albedo, float3(0.95, 0.96, 0.98) * (1.0 + detail.x * 0.12), cloud);
+
   float daylight = smoothstep(-0.13, 0.2, sunSine);
-  float3 sunColor = mix(float3(1.2, 0.72, 0.5), float3(1.0, 0.99, 0.97), smoothstep(-0.06, 0.26, sunSine));
+  float3 sunColor = mix(float3(1.4, 0.72, 0.48), float3(1.0, 0.99, 0.97), smoothstep(-0.04, 0.3, sunSine));
   float3 color = albedo * sunColor * (daylight * (0.74 + 0.36 * sunSine));
-  color += getGlint(normal, ray, sunSine, viewCosine, detail.x) * (1.0 - land);
+  color += getGlint(normal, ray, sunSine, viewCosine, detail.y) * ((1.0 - land) * (1.0 - cloud));
 
   if (hasNight > 0.0) {
     float luminance = dot(albedo, float3(0.35, 0.55, 0.1));
-    float3 moonlit = mix(albedo, float3(luminance), 0.6) * float3(0.17, 0.24, 0.37)
-      + mix(float3(0.0, 0.008, 0.035), float3(0.025, 0.035, 0.06), land);
+    float3 moonlit = mix(albedo, float3(luminance), 0.6) * float3(0.19, 0.27, 0.42)
+      + mix(float3(0.0, 0.016, 0.05), float3(0.025, 0.035, 0.075), land);
     float darkness = 1.0 - smoothstep(-0.11, 0.05, sunSine);
-    color += moonlit * (1.0 - daylight);
-    color += getCityLight(lightsImage.eval(warpedUv).r, detail.z, land) * darkness;
+    // At dusk the blue sky lights the ground, and the sea mirrors it.
+    color += moonlit * ((1.0 - daylight) * (1.0 + daylight * 2.6));
+    color += getCityLight(max(overlay, 0.0), detail.z, land, footprint) * darkness;
   }
 
   float grazing = 1.0 - viewCosine;
-  float haze = grazing * grazing * 0.24 + 0.038 / (viewCosine + 0.05);
+  float haze = grazing * grazing * grazing * 0.45 + 0.0165 / (viewCosine + 0.03);
   color = color * (1.0 - haze) + getAirLight(haze, sunSine, ray);
 
   if (routeOpacity > 0.0) {

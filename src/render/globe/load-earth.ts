@@ -11,8 +11,8 @@ import {
 import standardDayAsset from "@assets/imagery/day-4096.jpg";
 import fullDayAsset from "@assets/imagery/day.jpg";
 import detailAsset from "@assets/imagery/detail.png";
-import standardLightsAsset from "@assets/imagery/lights-4096.jpg";
-import fullLightsAsset from "@assets/imagery/lights.jpg";
+import standardLightsAsset from "@assets/imagery/lights-clouds-4096.jpg";
+import fullLightsAsset from "@assets/imagery/lights-clouds.jpg";
 import terrainAsset from "@assets/imagery/terrain.png";
 
 import { GROUND_SOURCE, SKY_SOURCE } from "./earth-shaders";
@@ -27,7 +27,7 @@ export type EarthQuality = "standard" | "full";
 export interface Earth {
   groundEffect: SkRuntimeEffect;
   skyEffect: SkRuntimeEffect;
-  /** Day, lights, terrain and detail, in the order of the ground shader's children. */
+  /** Day, lights with clouds, terrain and detail, in the order of the ground shader's children. */
   imageShaders: SkShader[];
   /** Stands in for an absent child of the ground shader. */
   emptyShader: SkShader;
