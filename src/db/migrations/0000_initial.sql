@@ -91,6 +91,12 @@ CREATE TABLE `live_follows` (
 	FOREIGN KEY (`flight_id`) REFERENCES `flights`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `deleted_watch_recordings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`flight_id` text NOT NULL,
+	FOREIGN KEY (`flight_id`) REFERENCES `flights`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `recordings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`flight_id` text NOT NULL,
@@ -99,10 +105,16 @@ CREATE TABLE `recordings` (
 	`ended_at` text,
 	`point_count` integer DEFAULT 0 NOT NULL,
 	`device` text NOT NULL,
+	`stop_reason` text,
+	`length_km` real DEFAULT 0 NOT NULL,
+	`last_fix` text,
+	`filter_state` text,
+	`landing_state` text,
 	FOREIGN KEY (`flight_id`) REFERENCES `flights`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE INDEX `recordings_flight_index` ON `recordings` (`flight_id`);--> statement-breakpoint
+CREATE INDEX `recordings_state_index` ON `recordings` (`state`);--> statement-breakpoint
 CREATE TABLE `route_points` (
 	`flight_id` text NOT NULL,
 	`recording_id` text,

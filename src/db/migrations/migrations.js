@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // Schema checksum: 4b2cd4fc8d8c
+  // Schema checksum: fde2b7addbc9
