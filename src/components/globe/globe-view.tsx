@@ -18,8 +18,8 @@ export function GlobeView({
   style,
   ...content
 }: GlobeViewProps): ReactNode {
-  const earth = useGlobeEarth();
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
+  const earth = useGlobeEarth(size !== null);
 
   function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden screen measures zero. Keeping the last size keeps its camera.
