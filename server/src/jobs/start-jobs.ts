@@ -2,7 +2,7 @@ import PgBoss from "pg-boss";
 
 import { createFollowUpdater } from "../core/follow/update-cycle.ts";
 import { purgeExpiredData } from "../core/purge.ts";
-import { CONNECTION_TIMEOUTS } from "../db/client.ts";
+import { CONNECTION_TIMEOUTS, runExclusively } from "../db/client.ts";
 import type { Dependencies } from "../dependencies.ts";
 
 export interface RunningJobs {
@@ -15,7 +15,7 @@ export async function startJobs(
   dependencies: Dependencies,
   databaseUrl: string,
 ): Promise<RunningJobs> {
-  const { logger } = dependencies;
+  const { database, logger } = dependencies;
   const boss = new PgBoss({
     connectionString: databaseUrl,
     ...CONNECTION_TIMEOUTS,
@@ -23,7 +23,6 @@ export async function startJobs(
     deleteAfterDays: 1,
   });
   boss.on("error", (error) => logger.warn({ err: error }, "Job queue failed"));
-  await boss.start();
 
   async function scheduleJob(name: string, cron: string, run: () => Promise<void>): Promise<void> {
     // "short" keeps at most one run waiting, so runs do not pile up behind a slow one.
@@ -35,7 +34,11 @@ export async function startJobs(
     );
   }
 
-  await scheduleJob("update-follows", "* * * * *", createFollowUpdater(dependencies));
-  await scheduleJob("purge-expired-data", "0 * * * *", () => purgeExpiredData(dependencies));
+  // Instances that create the same queue at the same time deadlock in pg-boss.
+  await runExclusively(database, "job-queues", async () => {
+    await boss.start();
+    await scheduleJob("update-follows", "* * * * *", createFollowUpdater(dependencies));
+    await scheduleJob("purge-expired-data", "0 * * * *", () => purgeExpiredData(dependencies));
+  });
   return { stop: () => boss.stop() };
 }

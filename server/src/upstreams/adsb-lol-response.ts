@@ -11,6 +11,8 @@ const METERS_PER_FOOT = 0.3048;
 const NEW_LEG_FLAG = 2;
 /** Some transponders report an altitude while they taxi. */
 const MAX_TAXI_SPEED_KNOTS = 40;
+const MAX_TIME_MS = Date.parse("2200-01-01");
+const MAX_POSITION_AGE_SEC = 86_400;
 const GZIP_SIGNATURE = Buffer.from([0x1f, 0x8b]);
 const MAX_TRACE_SIZE_BYTES = 32 * 1024 * 1024;
 
@@ -37,7 +39,7 @@ const traceFileSchema = z.object({
 });
 
 const liveResponseSchema = z.object({
-  now: z.number(),
+  now: z.number().min(0).max(MAX_TIME_MS),
   ac: z.array(
     z.object({
       hex: z.string(),
@@ -45,7 +47,7 @@ const liveResponseSchema = z.object({
       lat: latitudeSchema.optional(),
       lon: longitudeSchema.optional(),
       alt_baro: altitudeSchema,
-      seen_pos: z.number().min(0).optional(),
+      seen_pos: z.number().min(0).max(MAX_POSITION_AGE_SEC).optional(),
     }),
   ),
 });
