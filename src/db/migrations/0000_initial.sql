@@ -21,6 +21,7 @@ CREATE TABLE `films` (
 	`thumbnail_uri` text,
 	`length_sec` integer NOT NULL,
 	`state` text NOT NULL,
+	`error_code` text,
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
