@@ -26,6 +26,10 @@ export const films = sqliteTable("films", {
   thumbnailUri: text(),
   lengthSec: integer().notNull(),
   state: text({ enum: ["rendering", "ready", "failed", "cancelled"] }).notNull(),
+  /** Why the film failed. Null in every other state. */
+  errorCode: text({
+    enum: ["not_enough_space", "encoder_failed", "encoder_unsupported", "render_interrupted"],
+  }),
   createdAt: text().notNull(),
 });
 
