@@ -86,9 +86,11 @@ CREATE TABLE `flights` (
 CREATE INDEX `flights_date_index` ON `flights` (`date`,`sched_dep`);--> statement-breakpoint
 CREATE TABLE `live_follows` (
 	`flight_id` text PRIMARY KEY NOT NULL,
-	`active` integer NOT NULL,
-	`push_token` text,
+	`state` text DEFAULT 'waiting' NOT NULL,
+	`start_error` text,
 	`last_status` text,
+	`status_leg_key` text,
+	`server_follow` text,
 	FOREIGN KEY (`flight_id`) REFERENCES `flights`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // Schema checksum: ffcf8b333917
+  // Schema checksum: b3139dd6ac76
