@@ -2,12 +2,14 @@ import "@expo/metro-runtime";
 import "@/lib/intl-polyfills";
 import { Platform } from "react-native";
 
+import { loadVendorModules } from "./browser/load-vendor-modules";
+
+// Each set is evaluated only on its own platform, because several of its libraries throw on the other.
 if (Platform.OS === "web") {
   // Skia reads CanvasKit when it is imported, so the app loads after the WebAssembly modules.
-  void import("./browser/load-vendor-modules")
-    .then(({ loadVendorModules }) => loadVendorModules())
-    .then(async (sqlJs) => (await import("./browser/start-browser-app")).startBrowserApp(sqlJs));
+  void loadVendorModules().then((sqlJs) =>
+    require("./browser/start-browser-app").startBrowserApp(sqlJs),
+  );
 } else {
-  // Synchronous, because background tasks must be defined while the bundle evaluates.
   require("./phone/start-phone-app");
 }

@@ -15,6 +15,8 @@ import type { Capture, Scenario } from "./scenario";
 const SCENARIO_DIRECTORY = path.join(__dirname, "scenarios");
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const ANIMATION_DURATION_MS = 900;
+/** Development builds print this whenever Reduce Motion is on, as it is for still pictures. */
+const REDUCED_MOTION_NOTICE = "[Reanimated] Reduced motion setting is enabled";
 
 const { values, positionals: filters } = parseArgs({
   allowPositionals: true,
@@ -36,11 +38,12 @@ async function runScenario(browser: Browser, scenario: Scenario): Promise<string
   page.setDefaultTimeout(90_000);
   page.on("pageerror", (error) => problems.push(String(error.stack)));
   page.on("console", (message) => {
-    if (["error", "warning"].includes(message.type())) problems.push(message.text());
+    const isProblem = ["error", "warning"].includes(message.type());
+    if (isProblem && !message.text().startsWith(REDUCED_MOTION_NOTICE))
+      problems.push(message.text());
   });
 
   async function saveScreenshot(name: string): Promise<void> {
-    await page.waitForLoadState("networkidle");
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({ path: path.join(values.output, `${name}.png`) });
   }

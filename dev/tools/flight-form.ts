@@ -25,3 +25,14 @@ export async function fillFlightForm(app: AppPage, entry: FlightFormEntry): Prom
   await pickDateTime(app, "Departs", entry.departs);
   await pickDateTime(app, "Arrives", entry.arrives);
 }
+
+/** Searches on the Add by number screen, which must be open. */
+export async function searchFlight(
+  app: AppPage,
+  flightNumber: string,
+  date: string,
+): Promise<void> {
+  await app.page.getByRole("textbox", { name: "Flight number" }).fill(flightNumber);
+  await pickDateTime(app, "Date", date);
+  await app.pressButton("Search");
+}
