@@ -1,1 +1,7 @@
-export interface RecordingServices {}
+import type { LocationProvider } from "./location-provider";
+import type { WatchLink } from "./watch-link";
+
+export interface RecordingServices {
+  locationProvider: LocationProvider;
+  watchLink: WatchLink;
+}

@@ -1,0 +1,76 @@
+import { useLingui } from "@lingui/react/macro";
+import IconLock from "@tabler/icons-react-native/IconLock";
+import IconPlane from "@tabler/icons-react-native/IconPlane";
+import IconPlayerRecordFilled from "@tabler/icons-react-native/IconPlayerRecordFilled";
+import IconShieldLock from "@tabler/icons-react-native/IconShieldLock";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { RowGroup } from "@/components/ui/card";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import type { LocationAccess } from "@/core/recording/location-access";
+
+import { LocationProblemNotice, OpenSettingsButton } from "./location-problem-notice";
+
+/** Explains recording and the location access that it needs, or what is wrong with that access. */
+export function RecordingIntro({ access }: { access: LocationAccess | undefined }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <>
+      <View className="gap-1">
+        <Text variant="display" role="heading" className="text-[30px] leading-[36px]">
+          {t`Record your path`}
+        </Text>
+        {access === "askable" && (
+          <Text className="text-muted">
+            {t`Your phone will ask twice: for your precise location, then to keep using it while it’s locked.`}
+          </Text>
+        )}
+      </View>
+      {access && access !== "askable" && access !== "granted" && (
+        <LocationProblemNotice problem={access} />
+      )}
+      <RowGroup>
+        <Row
+          icon={IconPlane}
+          label={t`Works in Airplane Mode`}
+          detail={t`A window seat helps reception.`}
+        />
+        <Row
+          icon={IconLock}
+          label={t`Keeps going in your pocket`}
+          detail={t`It stops by itself after landing.`}
+        />
+        <Row
+          icon={IconShieldLock}
+          label={t`Stays on this phone`}
+          detail={t`Your location is never uploaded.`}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+interface StartButtonProps {
+  access: LocationAccess | undefined;
+  isStarting: boolean;
+  onStart: () => void;
+}
+
+export function StartButton({ access, isStarting, onStart }: StartButtonProps): ReactNode {
+  const { t } = useLingui();
+  if (access === "askable") {
+    return <Button label={t`Continue`} isLoading={isStarting} onPress={onStart} />;
+  }
+  if (access && access !== "granted") return <OpenSettingsButton />;
+  return (
+    <Button
+      label={t`Start recording`}
+      icon={IconPlayerRecordFilled}
+      isLoading={isStarting || !access}
+      onPress={onStart}
+    />
+  );
+}

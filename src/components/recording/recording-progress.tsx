@@ -1,0 +1,112 @@
+import { useLingui } from "@lingui/react/macro";
+import IconWindow from "@tabler/icons-react-native/IconWindow";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+import type { Flight } from "@/core/flights/flight";
+import { getGpsStatus } from "@/core/recording/gps-status";
+import { isBlockingFixes } from "@/core/recording/location-access";
+import type { Recording } from "@/core/recording/read-recordings";
+import { SECOND_MS } from "@/core/time/durations";
+import { useNow } from "@/hooks/use-now";
+import { useHasFailedWrite, useLocationAccess } from "@/hooks/use-recording";
+import { useUnits } from "@/hooks/use-settings";
+import { getErrorCodeMessage } from "@/lib/error-messages";
+import { formatCityPair } from "@/utils/flight-text";
+import { formatInteger, formatShortLength } from "@/utils/format";
+import { formatElapsedTime, formatSpeed } from "@/utils/recording-text";
+
+import { FigureGrid } from "./figure-grid";
+import { GpsStateBadge } from "./gps-state-badge";
+import { LocationProblemNotice, OpenSettingsButton } from "./location-problem-notice";
+import { WatchStatusRow } from "./watch-status-row";
+
+const NO_VALUE = "–";
+
+/** The most pressing reason why no points are being added, if there is one. */
+function ProblemNotice(props: { recordingId: string; needsSignalHint: boolean }): ReactNode {
+  const { t } = useLingui();
+  const access = useLocationAccess(true);
+  const hasFailedWrite = useHasFailedWrite(props.recordingId);
+  if (access && isBlockingFixes(access)) {
+    return (
+      <LocationProblemNotice problem={access}>
+        <OpenSettingsButton variant="secondary" />
+      </LocationProblemNotice>
+    );
+  }
+  if (hasFailedWrite) {
+    const title = t`Check your phone’s free space`;
+    return <Notice isError title={title} message={getErrorCodeMessage("recording_write_failed")} />;
+  }
+  if (!props.needsSignalHint) return null;
+  return (
+    <Notice
+      icon={IconWindow}
+      title={t`No GPS fix for over 10 minutes`}
+      message={t`Hold your phone near a window for a minute or two. The recording continues, and gaps are joined up.`}
+    />
+  );
+}
+
+interface RecordingProgressProps {
+  flight: Flight;
+  recording: Recording;
+}
+
+export function RecordingProgress({ flight, recording }: RecordingProgressProps): ReactNode {
+  const { t } = useLingui();
+  const units = useUnits();
+  const now = useNow(SECOND_MS);
+  const { state, currentFix, needsSignalHint } = getGpsStatus(recording, now);
+  const elapsedTime = formatElapsedTime(recording, now);
+  const accuracyM = recording.lastFix?.accuracyM ?? null;
+  const altM = currentFix?.altM ?? null;
+  const speedMps = currentFix?.speedMps ?? null;
+
+  return (
+    <>
+      <View>
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <View className="flex-row items-center gap-2">
+            <View className="size-2.5 rounded-full bg-destructive" />
+            <Text variant="overline" role="heading" className="text-destructive">
+              {t`Recording`}
+            </Text>
+          </View>
+          <GpsStateBadge state={state} />
+        </View>
+        <Text
+          role="timer"
+          aria-label={t`Elapsed time: ${elapsedTime}`}
+          variant="figure"
+          className="text-[54px] leading-[64px] tracking-[-2px]"
+          maxFontSizeMultiplier={1.1}
+        >
+          {elapsedTime}
+        </Text>
+        <Text variant="title" className="text-[20px] leading-[26px]">
+          {formatCityPair(flight)}
+        </Text>
+      </View>
+      <ProblemNotice recordingId={recording.id} needsSignalHint={needsSignalHint} />
+      <FigureGrid
+        figures={[
+          { label: t`Points`, value: formatInteger(recording.pointCount) },
+          {
+            label: t`Last accuracy`,
+            value: accuracyM === null ? NO_VALUE : `±${formatShortLength(accuracyM, units)}`,
+          },
+          { label: t`Altitude`, value: altM === null ? NO_VALUE : formatShortLength(altM, units) },
+          { label: t`Speed`, value: speedMps === null ? NO_VALUE : formatSpeed(speedMps, units) },
+        ]}
+      />
+      <WatchStatusRow flightId={flight.id} />
+      <Text variant="footnote" className="px-1">
+        {t`A window seat helps reception. You can switch on Airplane Mode and lock your phone, but don’t swipe Overwing away.`}
+      </Text>
+    </>
+  );
+}
