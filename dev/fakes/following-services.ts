@@ -1,10 +1,19 @@
 import type { FollowingServices } from "@/services/following-services";
 import type { BaseServices } from "@/services/services";
 
-export function createFakeFollowingServices(_base: BaseServices): FollowingServices {
-  return {};
+import { createFakeLockScreen } from "./lock-screen";
+import { createFakeNotifications } from "./notifications";
+import { createFakePushChannel } from "./push-channel";
+
+export function createFakeFollowingServices(base: BaseServices): FollowingServices {
+  return {
+    lockScreen: createFakeLockScreen(base),
+    notifications: createFakeNotifications(base),
+    pushChannel: createFakePushChannel(base),
+  };
 }
 
-export function getPhoneOverrides(_base: BaseServices): Partial<FollowingServices> {
-  return {};
+/** A development build shows real activities, fed by scripted statuses. */
+export function getPhoneOverrides(base: BaseServices): Partial<FollowingServices> {
+  return { pushChannel: createFakePushChannel(base) };
 }

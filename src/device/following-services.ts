@@ -1,6 +1,12 @@
 import type { FollowingServices } from "@/services/following-services";
-import type { BaseServices } from "@/services/services";
+import type { Services } from "@/services/services";
 
-export function createFollowingServices(_base: BaseServices): FollowingServices {
-  return {};
+import { lockScreen } from "./lock-screen";
+import { notifications } from "./notifications";
+import { createPushChannel } from "./push-channel";
+
+export function createFollowingServices(
+  services: Pick<Services, "database" | "clock" | "apiClient">,
+): FollowingServices {
+  return { lockScreen, notifications, pushChannel: createPushChannel(services) };
 }
