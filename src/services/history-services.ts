@@ -1,1 +1,5 @@
-export interface HistoryServices {}
+import type { DocumentPicker } from "./document-picker";
+
+export interface HistoryServices {
+  documentPicker: DocumentPicker;
+}

@@ -1,8 +1,7 @@
-import { DateTime } from "luxon";
-
 import { AppError } from "@/core/app-error";
 
 import { DAY_MS } from "./durations";
+import { getSurroundingOffsetsMs, getZoneOffsetMs } from "./zone-offset";
 
 /** A reading of a wall clock: YYYY-MM-DD and HH:MM. */
 export interface LocalTime {
@@ -17,38 +16,46 @@ export interface ResolvedLocalTime {
   shiftedTime: string | null;
 }
 
+/** `wallClockMs` counts from 1970 as if the wall clock showed UTC. */
+function splitWallClock(wallClockMs: number): LocalTime {
+  const isoText = toIsoInstant(wallClockMs);
+  return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
+}
+
+/** Whether `date` is a day of the calendar, as YYYY-MM-DD. `Date.parse` also accepts 30 February. */
+export function isCalendarDate(date: string): boolean {
+  const epochMs = Date.parse(date);
+  return !Number.isNaN(epochMs) && splitWallClock(epochMs).date === date;
+}
+
+/** `time` may have seconds. Throws `invalid_local_time`. */
 export function resolveLocalTime({ date, time }: LocalTime, timeZone: string): ResolvedLocalTime {
-  const dateTime = DateTime.fromISO(`${date}T${time}`, { zone: timeZone, locale: "en-US" });
-  if (!dateTime.isValid) {
-    throw new AppError(
-      "invalid_local_time",
-      `Invalid date=${date}, time=${time} or timeZone=${timeZone}: ${dateTime.invalidReason}`,
-    );
+  const wallClockMs = Date.parse(`${date}T${time}Z`);
+  if (Number.isNaN(wallClockMs) || !isCalendarDate(date)) {
+    throw new AppError("invalid_local_time", `Invalid date=${date} or time=${time}`);
   }
-  const resolvedTime = dateTime.toFormat("HH:mm");
-  return {
-    instants: dateTime
-      .getPossibleOffsets()
-      .map((candidate) => candidate.toMillis())
-      .sort((a, b) => a - b),
-    shiftedTime: time.startsWith(resolvedTime) ? null : resolvedTime,
-  };
+  const candidates = getSurroundingOffsetsMs(wallClockMs, timeZone).map(
+    (offsetMs) => wallClockMs - offsetMs,
+  );
+  if (candidates.length === 1) return { instants: candidates, shiftedTime: null };
+
+  const instants = candidates.filter(
+    (instant) => instant + getZoneOffsetMs(instant, timeZone) === wallClockMs,
+  );
+  if (instants.length > 0) return { instants, shiftedTime: null };
+  // The offset from before the gap moves the time forward by the gap's length.
+  return { instants: [candidates[0]], shiftedTime: toLocalTime(candidates[0], timeZone).time };
 }
 
 /** The wall clock in `timeZone` at `instant` (ISO 8601 or epoch milliseconds). */
 export function toLocalTime(instant: string | number, timeZone: string): LocalTime {
-  const dateTime = DateTime.fromMillis(new Date(instant).getTime(), {
-    zone: timeZone,
-    locale: "en-US",
-  });
-  return { date: dateTime.toFormat("yyyy-MM-dd"), time: dateTime.toFormat("HH:mm") };
+  const epochMs = new Date(instant).getTime();
+  return splitWallClock(epochMs + getZoneOffsetMs(epochMs, timeZone));
 }
 
 /** The device's own wall clock. Read from `Date`, because the Intl polyfill's default zone is UTC. */
 export function toDeviceLocalTime(epochMs: number): LocalTime {
-  const offsetMin = -new Date(epochMs).getTimezoneOffset();
-  const isoText = new Date(epochMs + offsetMin * 60_000).toISOString();
-  return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
+  return splitWallClock(epochMs - new Date(epochMs).getTimezoneOffset() * 60_000);
 }
 
 export function toIsoInstant(epochMs: number): string {

@@ -1,0 +1,94 @@
+import { useLingui } from "@lingui/react/macro";
+import IconArchive from "@tabler/icons-react-native/IconArchive";
+import { useState, type ReactNode } from "react";
+
+import { Button } from "@/components/ui/button";
+import { RowGroup } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Notice } from "@/components/ui/notice";
+import { Row } from "@/components/ui/row";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { Section } from "@/components/ui/section";
+import { Switch } from "@/components/ui/switch";
+import { getArchiveContents } from "@/core/backup/archive-contents";
+import { ARCHIVE_FILE_TYPE, saveArchive } from "@/core/backup/save-archive";
+import { useAction } from "@/hooks/use-action";
+import { useArchiveTask } from "@/hooks/use-archive-task";
+import { useLocalQuery } from "@/hooks/use-local-query";
+import { useServices } from "@/hooks/use-services";
+import { getErrorMessage } from "@/lib/error-messages";
+
+import { ArchiveCounts } from "./archive-counts";
+import { ArchiveProgress } from "./archive-progress";
+
+function formatFileSize(byteCount: number): string {
+  const megabytes = Math.ceil(byteCount / 1e6);
+  return megabytes < 1000 ? `${megabytes} MB` : `${(megabytes / 1000).toFixed(1)} GB`;
+}
+
+export function SaveArchiveScreen(): ReactNode {
+  const { t } = useLingui();
+  const services = useServices();
+  const { photos, films, ...counts } = useLocalQuery(["archive-contents"], getArchiveContents);
+  const [includesFilms, setIncludesFilms] = useState(true);
+  const { progress, runTask, cancel } = useArchiveTask();
+  const save = useAction(
+    async () => {
+      const path = await runTask((task) => saveArchive(services, { ...task, includesFilms }));
+      if (path === null) return;
+      await services.shareSheet.shareFile(services.fileStore.getUri(path), ARCHIVE_FILE_TYPE);
+    },
+    { showsOwnError: true },
+  );
+  const filmsSize = formatFileSize(films.byteCount);
+  const filmCount = includesFilms ? films.ids.size : 0;
+
+  return (
+    <ScrollScreen
+      footer={
+        progress === null ? (
+          <Button label={t`Save archive`} isLoading={save.isPending} onPress={save.run} />
+        ) : (
+          <ArchiveProgress
+            label={t`Preparing your archive`}
+            fraction={progress}
+            onCancel={cancel}
+          />
+        )
+      }
+    >
+      {save.error ? (
+        <Notice isError title={t`The archive wasn’t saved`} message={getErrorMessage(save.error)} />
+      ) : (
+        <EmptyState
+          icon={IconArchive}
+          title={t`Your history in one file`}
+          message={t`Keep it somewhere safe, or send it to your new phone and restore it there.`}
+          className="px-2 py-0"
+        />
+      )}
+      <Section
+        title={t`In this archive`}
+        footer={t`The file isn’t encrypted. Anyone who has it can see your tracks and photos.`}
+      >
+        <ArchiveCounts counts={{ ...counts, photoCount: photos.ids.size, filmCount }} />
+        {films.ids.size > 0 && (
+          <RowGroup>
+            <Row
+              label={t`Include films`}
+              detail={t`Adds ${filmsSize}. You can always make them again.`}
+              trailing={
+                <Switch
+                  label={t`Include films`}
+                  value={includesFilms}
+                  isDisabled={save.isPending}
+                  onChange={setIncludesFilms}
+                />
+              }
+            />
+          </RowGroup>
+        )}
+      </Section>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,26 @@
+import { AppError } from "@/core/app-error";
+import { TEMPORARY_DIRECTORY } from "@/core/storage/app-files";
+import type { FileStore } from "@/services/file-store";
+
+import { assertLogSize, parseFlightLog, type FlightLog } from "./parse-flight-log";
+
+const LOG_PATH = `${TEMPORARY_DIRECTORY}/import.csv`;
+
+function decodeUtf8(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch (error) {
+    throw new AppError("import_not_utf8", "The file is not valid UTF-8", { cause: error });
+  }
+}
+
+/** Parses the picker's copy of a file and deletes it, because it can hold booking references. */
+export async function readLogFile(fileStore: FileStore, uri: string): Promise<FlightLog> {
+  try {
+    await fileStore.importFile(uri, LOG_PATH);
+    assertLogSize(fileStore.getSize(LOG_PATH));
+    return parseFlightLog(decodeUtf8(await fileStore.readBytes(LOG_PATH)));
+  } finally {
+    fileStore.remove(LOG_PATH);
+  }
+}

@@ -1,0 +1,94 @@
+import { count, getTableColumns, gt, sql } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
+
+import type { Database } from "@/db/database";
+import { attributions } from "@/db/schema/attributions";
+import { filmFlights, films, photos } from "@/db/schema/films";
+import { airports, flightRoutes, flights } from "@/db/schema/flights";
+import { recordings, routePoints } from "@/db/schema/recordings";
+import { settings } from "@/db/schema/settings";
+
+/** The tables that an archive holds, each after those that it references. */
+export const ARCHIVED_TABLES = {
+  settings,
+  attributions,
+  airports,
+  flights,
+  flightRoutes,
+  recordings,
+  routePoints,
+  photos,
+  films,
+  filmFlights,
+};
+
+export type TableName = keyof typeof ARCHIVED_TABLES;
+export type TableRow<Name extends TableName> = (typeof ARCHIVED_TABLES)[Name]["$inferSelect"];
+
+export const TABLE_NAMES = Object.keys(ARCHIVED_TABLES) as TableName[];
+
+/** The working state of a running recording, which a restore does not continue. */
+const OMITTED_COLUMNS = new Set<SQLiteColumn>([
+  recordings.lastFix,
+  recordings.filterState,
+  recordings.landingState,
+]);
+
+/** By property name. */
+export function getArchivedColumns(name: TableName): [string, SQLiteColumn][] {
+  const table: SQLiteTable = ARCHIVED_TABLES[name];
+  return Object.entries(getTableColumns(table)).filter(
+    ([, column]) => !OMITTED_COLUMNS.has(column),
+  );
+}
+
+export function countRows(database: Database, name: TableName): number {
+  return database.select({ value: count() }).from(ARCHIVED_TABLES[name]).all()[0].value;
+}
+
+export function selectIds(
+  database: Database,
+  name: "recordings" | "photos" | "films",
+): Set<string> {
+  const table = ARCHIVED_TABLES[name];
+  const rows = database.select({ id: table.id }).from(table).all();
+  return new Set(rows.map((row) => row.id));
+}
+
+/** Reads a table in the order of insertion, `pageSize` rows at a time. */
+export function* selectPages<Name extends TableName>(
+  database: Database,
+  name: Name,
+  pageSize: number,
+): Generator<TableRow<Name>[]> {
+  const table: SQLiteTable = ARCHIVED_TABLES[name];
+  const rowId = sql<number>`rowid`;
+  const selection = { rowId, row: Object.fromEntries(getArchivedColumns(name)) };
+  let lastRowId = 0;
+  for (;;) {
+    const query = database.select(selection).from(table).where(gt(rowId, lastRowId));
+    const page = query.orderBy(rowId).limit(pageSize).all();
+    if (page.length === 0) return;
+    lastRowId = page[page.length - 1].rowId;
+    yield page.map(({ row }) => row as TableRow<Name>);
+  }
+}
+
+/**
+ * Inserts `json`, an array of rows as UTF-8, and keeps every row that already exists. SQLite does
+ * the parsing, so that the transaction of a restore with a million route points stays short.
+ */
+export function insertJsonRows(database: Database, name: TableName, json: Uint8Array): void {
+  const columns = getArchivedColumns(name);
+  const columnNames = columns.map(([key]) => sql.identifier(toSnakeCase(key)));
+  const values = columns.map(([key]) => sql`value ->> ${key}`);
+  database.run(sql`
+    INSERT OR IGNORE INTO ${ARCHIVED_TABLES[name]} (${sql.join(columnNames, sql`, `)})
+    SELECT ${sql.join(values, sql`, `)} FROM json_each(CAST(${json} AS TEXT))`);
+}
+
+export function isConstraintError(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  return error.message.includes("constraint failed") || isConstraintError(error.cause);
+}
