@@ -21,7 +21,8 @@ function fillBand(context: Context, top: number, bottom: number, colors: string[
 
 function fillPath(context: Context, style: string | CanvasGradient, svgPath: string): void {
   context.fillStyle = style;
-  context.fill(new Path2D(svgPath));
+  const path = new Path2D(svgPath);
+  context.fill(path, "nonzero");
 }
 
 /** A repeatable value from 0 to 1. */

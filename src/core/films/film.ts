@@ -7,6 +7,7 @@ import {
   selectFilmsOfFlight,
   type FilmRecord,
 } from "@/db/queries/films";
+import { films } from "@/db/schema/films";
 import type { Services } from "@/services/services";
 
 export type FilmErrorCode = NonNullable<FilmRecord["errorCode"]>;
@@ -18,6 +19,10 @@ export interface Film extends FilmRecord {
 
 export interface ReadyFilm extends Film {
   localUri: string;
+}
+
+export function isFilmErrorCode(code: string | null): code is FilmErrorCode {
+  return films.errorCode.enumValues.some((errorCode) => errorCode === code);
 }
 
 export function isFilmReady(film: Film): film is ReadyFilm {

@@ -1,6 +1,6 @@
 import { getDepartureInstant, getFlightPhase, type Flight } from "@/core/flights/flight";
 
-import { MAX_FILM_FLIGHT_COUNT } from "./timeline/film-input";
+import { MAX_FILM_FLIGHT_COUNT, type FilmLengthSec } from "./timeline/film-input";
 
 export const MIN_JOURNEY_FLIGHT_COUNT = 2;
 
@@ -39,4 +39,10 @@ export function toggleJourneyLeg(legs: readonly Flight[], flight: Flight): reado
   if (legs.some((leg) => leg.id === flight.id)) return legs.filter((leg) => leg.id !== flight.id);
   if (legs.length >= MAX_FILM_FLIGHT_COUNT) return legs;
   return isChronological(legs) ? sortChronologically([...legs, flight]) : [...legs, flight];
+}
+
+/** The shortest length that gives each flight enough time for the camera to follow it. */
+export function getDefaultFilmLengthSec(flightCount: number): FilmLengthSec {
+  if (flightCount <= 3) return 15;
+  return flightCount <= 8 ? 30 : 60;
 }

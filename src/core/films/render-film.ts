@@ -138,6 +138,14 @@ function removePartialFiles(services: RenderServices, filmId: string): void {
   removeUnreferencedFiles(services);
 }
 
+function markFilmFailed(database: Database, filmId: string, errorCode: FilmErrorCode): void {
+  try {
+    updateFilmRecord(database, filmId, { state: "failed", errorCode });
+  } catch {
+    // A full disk can refuse this write too. The next launch then marks the film failed.
+  }
+}
+
 async function runRender(services: RenderServices, render: Render): Promise<string | null> {
   const { filmId } = render;
   let hasRow = false;
@@ -146,18 +154,16 @@ async function runRender(services: RenderServices, render: Render): Promise<stri
     hasRow = true;
     await produceFilm(services, render);
     return filmId;
-  } catch (error) {
-    const errorCode = getFailureCode(services, render, error);
+  } catch (cause) {
+    const errorCode = getFailureCode(services, render, cause);
     removePartialFiles(services, filmId);
     if (hasRow) cancelIfDeleted(services, render);
     if (render.controller.signal.aborted) {
       updateFilmRecord(services.database, filmId, { state: "cancelled" });
       return null;
     }
-    updateFilmRecord(services.database, filmId, { state: "failed", errorCode });
-    throw new AppError(errorCode, `Rendering filmId=${filmId} failed: ${String(error)}`, {
-      cause: error,
-    });
+    markFilmFailed(services.database, filmId, errorCode);
+    throw new AppError(errorCode, `Rendering filmId=${filmId} failed: ${cause}`, { cause });
   }
 }
 

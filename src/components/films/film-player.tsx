@@ -1,0 +1,147 @@
+import { useLingui } from "@lingui/react/macro";
+import IconDownload from "@tabler/icons-react-native/IconDownload";
+import IconMovieOff from "@tabler/icons-react-native/IconMovieOff";
+import IconShare2 from "@tabler/icons-react-native/IconShare2";
+import IconTrash from "@tabler/icons-react-native/IconTrash";
+import { LinearGradient } from "expo-linear-gradient";
+import { router, Stack } from "expo-router";
+import { VideoView, type VideoPlayer } from "expo-video";
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Text } from "@/components/ui/text";
+import type { ReadyFilm } from "@/core/films/film";
+import { shareFilm } from "@/core/films/share-film";
+import { FILM_HEIGHT_PX, FILM_WIDTH_PX } from "@/core/films/timeline/film-input";
+import type { Flight } from "@/core/flights/flight";
+import { useAction } from "@/hooks/use-action";
+import { useDeleteFilm, useSaveFilm } from "@/hooks/use-film-actions";
+import { useFilmPlayback } from "@/hooks/use-film-playback";
+import { useServices } from "@/hooks/use-services";
+import { useUnits } from "@/hooks/use-settings";
+import { COLORS } from "@/lib/colors";
+import { formatFilmTitle, formatFilmTotals } from "@/utils/film-text";
+
+import { getComposerHref } from "./composer-href";
+import { HeaderIconButton } from "./header-icon-button";
+import { PlayButton } from "./play-button";
+import { Scrubber } from "./scrubber";
+
+const FADE_COLORS = [COLORS.background, `${COLORS.background}00`] as const;
+/** The share of the film's height at each end that carries no text. */
+const TOP_FADE_FRACTION = 0.11;
+const BOTTOM_FADE_FRACTION = 0.16;
+
+/** Fills the width, because cropping a 9:16 film to a taller screen would cut its text. */
+function FilmVideo({ player, label }: { player: VideoPlayer; label: string }): ReactNode {
+  const screen = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const height = Math.min(screen.height, (screen.width * FILM_HEIGHT_PX) / FILM_WIDTH_PX);
+  const spareHeight = screen.height - height;
+  const fadeStyle = { position: "absolute", left: 0, right: 0 } as const;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={{ height, marginTop: Math.min(spareHeight, Math.max(top, spareHeight / 3)) }}
+    >
+      <VideoView
+        player={player}
+        nativeControls={false}
+        allowsVideoFrameAnalysis={false}
+        contentFit="contain"
+        style={{ width: screen.width, height }}
+      />
+      <LinearGradient
+        colors={FADE_COLORS}
+        style={[fadeStyle, { top: -1, height: height * TOP_FADE_FRACTION }]}
+      />
+      <LinearGradient
+        colors={[FADE_COLORS[1], FADE_COLORS[0]]}
+        style={[fadeStyle, { bottom: -1, height: height * BOTTOM_FADE_FRACTION }]}
+      />
+    </View>
+  );
+}
+
+function HeaderTitle({ title, totals }: { title: string; totals: string }): ReactNode {
+  const { width } = useWindowDimensions();
+  return (
+    <View className="items-center" style={{ maxWidth: width - 136 }}>
+      <Text variant="headline" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {title}
+      </Text>
+      <Text variant="mono" className="text-[12px]" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {totals}
+      </Text>
+    </View>
+  );
+}
+
+export function FilmPlayer({ film, flights }: { film: ReadyFilm; flights: Flight[] }): ReactNode {
+  const { t } = useLingui();
+  const services = useServices();
+  const { bottom } = useSafeAreaInsets();
+  const playback = useFilmPlayback(services.fileStore.getUri(film.localUri), film.lengthSec);
+  const save = useSaveFilm(film);
+  const share = useAction(() => shareFilm(services, film, flights));
+  const deleteFilm = useDeleteFilm(film.id, router.back);
+  const title = formatFilmTitle(flights);
+  const totals = formatFilmTotals(flights, useUnits());
+
+  return (
+    <View className="flex-1">
+      <Stack.Screen
+        options={{
+          title,
+          headerTransparent: true,
+          fullScreenGestureEnabled: false,
+          headerTitle: () => <HeaderTitle title={title} totals={totals} />,
+          headerRight: () => (
+            <HeaderIconButton icon={IconTrash} label={t`Delete`} onPress={deleteFilm} />
+          ),
+        }}
+      />
+      {playback.hasFailed ? (
+        <EmptyState
+          icon={IconMovieOff}
+          title={t`This film can’t be played`}
+          message={t`Its file is missing or damaged. You can make it again.`}
+          className="flex-1"
+        >
+          <Button label={t`Make it again`} onPress={() => router.replace(getComposerHref(film))} />
+        </EmptyState>
+      ) : (
+        <>
+          <FilmVideo player={playback.player} label={t`Film: ${title}, ${totals}`} />
+          <View className="absolute inset-x-4 gap-2" style={{ bottom: bottom + 12 }}>
+            <View className="flex-row items-center gap-4 pr-1">
+              <PlayButton playback={playback} />
+              <Scrubber playback={playback} />
+            </View>
+            <View className="flex-row gap-2">
+              <Button
+                label={t`Share`}
+                icon={IconShare2}
+                variant="secondary"
+                className="grow px-3"
+                onPress={share.run}
+              />
+              <Button
+                label={t`Save to Photos`}
+                icon={IconDownload}
+                className="shrink grow px-3"
+                isLoading={save.isPending}
+                onPress={save.run}
+              />
+            </View>
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
