@@ -35,7 +35,7 @@ export default defineConfig({
     },
   },
   test: {
-    include: ["{src,dev,test}/**/*.test.ts"],
+    include: ["{config,src,dev,test}/**/*.test.ts"],
     setupFiles: ["test/vitest-setup.ts"],
     testTimeout: 120_000,
   },

@@ -1,4 +1,4 @@
-import { fireEvent, renderRouter, screen, waitFor, within } from "expo-router/testing-library";
+import { act, fireEvent, renderRouter, screen, waitFor, within } from "expo-router/testing-library";
 
 import { AppProviders } from "@/components/navigation/app-providers";
 import type { Services } from "@/services/services";
@@ -19,10 +19,17 @@ export async function renderApp(services: Services, initialUrl = "/") {
   return result;
 }
 
+/** Also flushes the asynchronous work that the presses start. */
+export function pressElement(element, pressCount = 1) {
+  return act(async () => {
+    for (let index = 0; index < pressCount; index++) fireEvent.press(element);
+  });
+}
+
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  await pressElement(await screen.findByRole("button", { name }));
 }
 
 export async function answerDialog(name: string) {
-  fireEvent.press(within(await screen.findByTestId("dialog")).getByRole("button", { name }));
+  await pressElement(within(await screen.findByTestId("dialog")).getByRole("button", { name }));
 }

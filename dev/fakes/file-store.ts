@@ -57,6 +57,7 @@ export function createMemoryFileStore(files: Map<string, Uint8Array> = new Map()
     getSize: (path) => getBytes(path).length,
     getFreeBytes: () => FREE_BYTES[freeSpaceCondition.get()],
     readBytes: async (path) => getBytes(path),
+    copy: async (fromPath, toPath) => writeBytes(toPath, getBytes(fromPath)),
     createDirectory: () => {},
     listFiles: (directory) =>
       [...files.keys()].filter((path) => path.slice(0, path.lastIndexOf("/")) === directory),

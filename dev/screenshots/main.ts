@@ -13,7 +13,8 @@ import { getChromiumOptions } from "../tools/chromium";
 import type { Capture, Scenario } from "./scenario";
 
 const SCENARIO_DIRECTORY = path.join(__dirname, "scenarios");
-const SMALL_VIEWPORT = { width: 320, height: 568 };
+const PHONE = { viewport: PHONE_CONTEXT_OPTIONS.viewport, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 const ANIMATION_DURATION_MS = 900;
 /** Development builds print this whenever Reduce Motion is on, as it is for still pictures. */
 const REDUCED_MOTION_NOTICE = "[Reanimated] Reduced motion setting is enabled";
@@ -43,6 +44,13 @@ async function runScenario(browser: Browser, scenario: Scenario): Promise<string
       problems.push(message.text());
   });
 
+  const session = await page.context().newCDPSession(page);
+
+  async function emulatePhone({ viewport, insets }: typeof PHONE): Promise<void> {
+    await page.setViewportSize(viewport);
+    await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+  }
+
   async function saveScreenshot(name: string): Promise<void> {
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({ path: path.join(values.output, `${name}.png`) });
@@ -51,12 +59,13 @@ async function runScenario(browser: Browser, scenario: Scenario): Promise<string
   const capture: Capture = async (name, { isMain } = {}) => {
     await saveScreenshot(name);
     if (!isMain) return;
-    await page.setViewportSize(SMALL_VIEWPORT);
+    await emulatePhone(SMALL_PHONE);
     await saveScreenshot(`${name}-small`);
-    await page.setViewportSize(PHONE_CONTEXT_OPTIONS.viewport);
+    await emulatePhone(PHONE);
   };
 
   try {
+    await emulatePhone(PHONE);
     const app = new AppPage(page);
     await app.launch();
     await scenario(app, capture);

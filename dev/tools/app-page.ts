@@ -72,6 +72,14 @@ export class AppPage {
     return this.page.getByRole("alertdialog").getByRole("button", { name, exact: true }).click();
   }
 
+  countRows(tables: string[]): Promise<number[]> {
+    return this.page.evaluate(
+      (names) =>
+        names.map((name) => overwing.services.database.all(`SELECT 1 FROM ${name}`).length),
+      tables,
+    );
+  }
+
   listFiles(directory: string): Promise<string[]> {
     return this.page.evaluate((path) => overwing.services.fileStore.listFiles(path), directory);
   }

@@ -1,7 +1,9 @@
 // Serves the dev entry. Arguments go to `expo start`.
 import { spawn } from "node:child_process";
-import { copyFileSync, mkdirSync } from "node:fs";
+import { copyFileSync, mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
+
+import { buildActivityScript } from "./widget-runtime";
 
 const VENDOR_DIRECTORY = "dev/public/vendor";
 const VENDOR_FILES = [
@@ -15,6 +17,7 @@ mkdirSync(VENDOR_DIRECTORY, { recursive: true });
 for (const file of VENDOR_FILES) {
   copyFileSync(path.join("node_modules", file), path.join(VENDOR_DIRECTORY, path.basename(file)));
 }
+writeFileSync(path.join(VENDOR_DIRECTORY, "flight-activity.js"), buildActivityScript());
 
 const expoArguments = ["start", "dev", "--dev-client", ...process.argv.slice(2)];
 const metro = spawn(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], {

@@ -3,6 +3,7 @@ import { ThemeProvider } from "expo-router/react-navigation";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import { enableFreeze } from "react-native-screens";
 
 import { FollowingController } from "@/components/following/following-controller";
@@ -25,12 +26,15 @@ export default function RootLayout(): ReactNode {
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <StatusBar style="light" />
-      <Stack screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name="index" options={{ headerShown: false }} />
-        <Stack.Screen name="search" options={{ headerShown: false, animation: "fade" }} />
-        <Stack.Screen name="add" options={{ presentation: "modal", headerShown: false }} />
-        <Stack.Screen name="flights/[flightId]/edit" options={{ presentation: "modal" }} />
-      </Stack>
+      {/* Measures the space above the banner, which takes over the bottom inset while it shows. */}
+      <SafeAreaProvider>
+        <Stack screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="index" options={{ headerShown: false }} />
+          <Stack.Screen name="search" options={{ headerShown: false, animation: "fade" }} />
+          <Stack.Screen name="add" options={{ presentation: "modal", headerShown: false }} />
+          <Stack.Screen name="flights/[flightId]/edit" options={{ presentation: "modal" }} />
+        </Stack>
+      </SafeAreaProvider>
       <RecordingBanner />
       <RecordingController />
       <FollowingController />

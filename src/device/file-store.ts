@@ -32,6 +32,8 @@ export const fileStore: FileStore = {
   writeBytes: (path, bytes) => createEmptyFile(path).write(bytes),
   move: (fromPath, toPath) =>
     getFile(fromPath).moveSync(prepareDestination(toPath), { overwrite: true }),
+  copy: (fromPath, toPath) =>
+    getFile(fromPath).copy(prepareDestination(toPath), { overwrite: true }),
   importFile: (sourceUri, path) =>
     new File(sourceUri).move(prepareDestination(path), { overwrite: true }),
 

@@ -5,6 +5,7 @@ import { PixelRatio, Platform } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
 import type { BaseServices, Services } from "@/services/services";
+import { excludeDocumentsFromBackup } from "@modules/backup-exclusion";
 
 import { openDatabase } from "./database";
 import { DateTimePicker } from "./date-time-picker";
@@ -29,6 +30,8 @@ const captureView: BaseServices["captureView"] = (view, { width, height }) => {
 };
 
 export function createDeviceServices(apiUrl: string): Services {
+  // Before anything is stored. The flag covers the database, the media and the watch's files.
+  excludeDocumentsFromBackup();
   const base: BaseServices = {
     apiUrl,
     database: openDatabase(),
@@ -42,12 +45,13 @@ export function createDeviceServices(apiUrl: string): Services {
     openSystemSettings: openSettings,
     DateTimePicker,
   };
+  const lookupServices = createLookupServices(base);
   return {
     ...base,
+    ...lookupServices,
     ...createFilmServices(base),
-    ...createFollowingServices(base),
+    ...createFollowingServices({ ...base, ...lookupServices }),
     ...createHistoryServices(base),
-    ...createLookupServices(base),
     ...createRecordingServices(base),
   };
 }

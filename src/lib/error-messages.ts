@@ -19,7 +19,11 @@ const ERROR_MESSAGES: Record<ErrorCode, (details: ErrorDetails) => string> = {
   recording_in_progress: () => t`Another flight is already being recorded.`,
   recording_start_failed: () => t`The recording couldn’t start. Try again.`,
   recording_write_failed: () => t`New points can’t be saved. Everything recorded so far is safe.`,
-  lock_screen_unavailable: () => t`The flight couldn’t be shown on the Lock Screen.`,
+  watch_chunk_invalid: () => t`Some points from your watch were damaged and were left out.`,
+  import_missing_column: ({ column }) =>
+    t`This file has no “${column}” column. Export it again with all its columns.`,
+  archive_too_large: () =>
+    t`An archive can hold up to 4 GB. Save it without films, and save the films to Photos.`,
   import_file_too_large: () => t`This file is larger than 20 MB.`,
   import_too_many_rows: () => t`This file has more than 20,000 rows.`,
   import_not_utf8: () => t`This file isn’t UTF-8 text. Save it as “CSV UTF-8” and try again.`,

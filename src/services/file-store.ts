@@ -22,10 +22,11 @@ export interface FileStore {
   readBytes(path: string): Promise<Uint8Array>;
   openReader(path: string): FileReader;
   createDirectory(directory: string): void;
-  /** This and the next three create the parent directory and replace an existing file. */
+  /** This and the next four create the parent directory and replace an existing file. */
   writeBytes(path: string, bytes: Uint8Array): void;
   openWriter(path: string): FileWriter;
   move(fromPath: string, toPath: string): void;
+  copy(fromPath: string, toPath: string): Promise<void>;
   /** Moves a cache file that a picker or another native module made into the store. */
   importFile(sourceUri: string, path: string): Promise<void>;
   /** Removes a file, or a directory with its content. Does nothing if it does not exist. */

@@ -42,9 +42,9 @@ function AirportSlot({ label, airport, isActive, hasError, onPress }: AirportSlo
         <Text
           variant="figure"
           maxFontSizeMultiplier={1.1}
-          className={cn("text-[36px] leading-[46px]", !airport && "text-muted")}
+          className={cn("text-[36px] leading-[46px]", !airport && "text-placeholder")}
         >
-          {airport ? getAirportCode(airport) : "···"}
+          {airport ? getAirportCode(airport) : "–––"}
         </Text>
         <Text variant="footnote" numberOfLines={1} className={cn(hasError && "text-destructive")}>
           {description}

@@ -3,15 +3,14 @@ import IconPlus from "@tabler/icons-react-native/IconPlus";
 import IconRoute from "@tabler/icons-react-native/IconRoute";
 import IconSearch from "@tabler/icons-react-native/IconSearch";
 import IconSettings from "@tabler/icons-react-native/IconSettings";
-import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { TopScrim } from "@/components/navigation/top-scrim";
 import { Button } from "@/components/ui/button";
 import { GlassButton } from "@/components/ui/glass-button";
-import { COLORS } from "@/lib/colors";
 
 /** The buttons that float over the Flights screen. */
 export function HomeControls({ hasFlights }: { hasFlights: boolean }): ReactNode {
@@ -19,17 +18,7 @@ export function HomeControls({ hasFlights }: { hasFlights: boolean }): ReactNode
   const { top, bottom } = useSafeAreaInsets();
   return (
     <>
-      <LinearGradient
-        colors={[COLORS.background, `${COLORS.background}00`]}
-        style={{
-          position: "absolute",
-          top: 0,
-          left: 0,
-          right: 0,
-          height: top + 32,
-          pointerEvents: "none",
-        }}
-      />
+      <TopScrim height={top + 32} />
       <View className="absolute left-4" style={{ top: top + 8 }}>
         <GlassButton
           icon={IconRoute}

@@ -9,6 +9,8 @@ import { getRouteOutline } from "@/core/flights/read-flights";
 import { useAircraftMarker } from "@/hooks/use-aircraft-marker";
 
 const HEIGHT_FRACTION = 0.42;
+/** An empty log leaves more room, except on a small phone. */
+const EMPTY_STATE_HEIGHT = 340;
 
 interface HomeGlobeProps {
   flights: Flight[];
@@ -25,13 +27,18 @@ export function HomeGlobe({ flights, flightInProgress }: HomeGlobeProps): ReactN
       framing="globe"
       routes={routes}
       aircraft={aircraft}
-      insetTop={top + 16}
+      insetTop={top + 32}
       accessibilityLabel={plural(flights.length, {
         0: "Globe",
         one: "Globe showing your flight",
         other: "Globe showing your # flights",
       })}
-      style={{ height: Math.round(height * HEIGHT_FRACTION) }}
+      style={{
+        height: Math.max(
+          Math.round(height * HEIGHT_FRACTION),
+          flights.length === 0 ? height - EMPTY_STATE_HEIGHT : 0,
+        ),
+      }}
     />
   );
 }

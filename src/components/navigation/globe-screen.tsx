@@ -14,6 +14,8 @@ import { Text } from "@/components/ui/text";
 import { COLORS } from "@/lib/colors";
 import { TRANSPARENT_HEADER_OPTIONS } from "@/lib/navigation-theme";
 
+import { TopScrim } from "./top-scrim";
+
 const FADE_DISTANCE = 48;
 
 interface GlobeScreenProps {
@@ -52,6 +54,7 @@ export function GlobeScreen({
         <View style={{ height: globeHeight }}>{renderGlobe(headerHeight)}</View>
         <View className="gap-6 px-4">{children}</View>
       </Animated.ScrollView>
+      <TopScrim height={headerHeight + 16} />
       <Animated.View
         aria-hidden
         style={[

@@ -1,5 +1,6 @@
 import { compactDatabase, deleteUserRows } from "@/db/queries/storage";
 import type { Services } from "@/services/services";
+import { WATCH_INBOX_DIRECTORY } from "@/services/watch-link";
 
 import { FILMS_DIRECTORY, PHOTOS_DIRECTORY, TEMPORARY_DIRECTORY } from "./app-files";
 
@@ -9,7 +10,12 @@ export function deleteAllData({
   fileStore,
 }: Pick<Services, "database" | "fileStore">): void {
   deleteUserRows(database);
-  for (const directory of [FILMS_DIRECTORY, PHOTOS_DIRECTORY, TEMPORARY_DIRECTORY]) {
+  for (const directory of [
+    FILMS_DIRECTORY,
+    PHOTOS_DIRECTORY,
+    TEMPORARY_DIRECTORY,
+    WATCH_INBOX_DIRECTORY,
+  ]) {
     fileStore.remove(directory);
   }
   compactDatabase(database);
