@@ -8,6 +8,7 @@ import { getCameraElevationSine, projectPoint } from "@/core/geo/camera";
 
 import type { FilmPaints } from "./film-paints";
 
+const APPEARANCE_SEC = 0.25;
 const RIPPLE_SEC = 1.3;
 const RIPPLE_DELAYS_SEC = [0, 0.35];
 
@@ -43,19 +44,22 @@ export function drawAirports(
   const { timeSec, projection } = scene;
   const radius = isWide ? 7 : 11;
   const drawnIds = new Set<string>();
-  legs.slice(0, scene.legIndex + 1).forEach(({ flight, startSec, endSec }, index) => {
-    const scale = index === 0 ? 1 : smoothstep(startSec, startSec + 0.25, timeSec);
-    for (const airport of [flight.departureAirport, flight.arrivalAirport]) {
-      if (drawnIds.has(airport.id)) continue;
-      drawnIds.add(airport.id);
-      const { x, y, isVisible } = projectPoint(projection, airport);
-      if (!isVisible) continue;
-      canvas.drawCircle(x, y, (radius + 4) * scale, paints.airportRing);
-      paints.text.setAlphaf(1);
-      canvas.drawCircle(x, y, (radius - 3) * scale, paints.text);
-    }
+  function drawMarker(airport: Airport, scale: number): void {
+    if (scale === 0 || drawnIds.has(airport.id)) return;
+    drawnIds.add(airport.id);
+    const { x, y, isVisible } = projectPoint(projection, airport);
+    if (!isVisible) return;
+    canvas.drawCircle(x, y, (radius + 4) * scale, paints.airportRing);
+    canvas.drawCircle(x, y, (radius - 3) * scale, paints.text);
+  }
+
+  paints.text.setAlphaf(1);
+  legs.slice(0, scene.legIndex + 2).forEach(({ flight, startSec, endSec }, index) => {
+    const previousEndSec = index === 0 ? -1 : legs[index - 1].endSec;
+    drawMarker(flight.departureAirport, smoothstep(0, APPEARANCE_SEC, timeSec - previousEndSec));
+    drawMarker(flight.arrivalAirport, smoothstep(0, APPEARANCE_SEC, timeSec - startSec));
     if (index === 0)
-      drawRipples(canvas, paints, scene, flight.departureAirport, timeSec - 0.2, isWide ? 70 : 240);
+      drawRipples(canvas, paints, scene, flight.departureAirport, timeSec - 0.2, isWide ? 70 : 280);
     drawRipples(
       canvas,
       paints,

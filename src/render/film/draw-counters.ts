@@ -63,12 +63,12 @@ function drawFigure(
   const captionX = mix(LEFT + caption.width / 2, RIGHT - caption.width / 2, alignment);
   drawSprite(canvas, paints.sprite, caption, captionX, CAPTION_Y, opacity);
 
-  const runs = splitFigure(figure.value).map(({ text, isNumber }) => {
-    const font = isNumber ? counters.fonts.number : counters.fonts.unit;
+  const runs = splitFigure(figure.value).map(({ text, kind }) => {
+    const font = counters.fonts[kind];
     return {
       text,
       font,
-      paint: isNumber ? paints.text : paints.mutedText,
+      paint: kind === "unit" ? paints.mutedText : paints.text,
       width: measureText(font, text),
     };
   });
@@ -96,7 +96,7 @@ export function drawCounters(
   resources.paints.mutedText.setAlphaf(opacity);
   drawProgressBar(canvas, timeline, resources, scene, opacity);
 
-  const { sprites, totalDurationMin } = resources.counters;
+  const { sprites } = resources.counters;
   const { distanceKm, durationMin } = getFilmCounters(
     timeline.legs,
     scene.legIndex,
@@ -108,7 +108,7 @@ export function drawCounters(
     drawFigure(canvas, resources, { caption: sprites.distanceCaption, value, alignment }, opacity);
   }
   if (durationMin !== null) {
-    const value = formatRunningDuration(durationMin, totalDurationMin);
+    const value = formatRunningDuration(durationMin);
     const alignment = distanceKm === null ? 0.5 : 1;
     drawFigure(canvas, resources, { caption: sprites.durationCaption, value, alignment }, opacity);
   }

@@ -18,7 +18,7 @@ import { drawSprite } from "./sprite";
 
 const CONTRAIL_POINT_COUNT = 14;
 /** In aircraft lengths. */
-const CONTRAIL_LENGTH = 2.4;
+const CONTRAIL_LENGTH = 1.7;
 const MIN_LENGTH_PX = 4;
 
 function drawShadow(
@@ -76,7 +76,7 @@ function drawContrails(
       return {
         x: x + (engine.x - pose.center.x) * perspective,
         y: y + (engine.y - pose.center.y) * perspective,
-        halfWidth: pose.lengthPx * mix(0.011, 0.05, age) * perspective,
+        halfWidth: pose.lengthPx * mix(0.009, 0.06, age) * perspective,
         opacity: strength * smoothstep(0.02, 0.16, age) * (1 - age) ** 1.5,
       };
     });

@@ -8,7 +8,7 @@ import { drawAirports } from "./draw-airports";
 import { drawCounters } from "./draw-counters";
 import { drawFilmAircraft } from "./draw-film-aircraft";
 import { drawLabelLeaders, drawLabelTexts, listVisibleLabels } from "./draw-labels";
-import { drawClosing, drawOpening } from "./draw-titles";
+import { drawClosing, drawHeaderScrim, drawOpening } from "./draw-titles";
 import { drawTrails } from "./draw-trail";
 import type { FilmResources } from "./film-resources";
 import { drawPhotoCard, drawPhotoLeader, findVisiblePhoto } from "./photo-cards";
@@ -31,13 +31,15 @@ export function drawFilmFrame(
   const photo = findVisiblePhoto(timeline, resources, scene);
 
   drawEarth(canvas, earth, { projection, sunDirection, landMasks, pixelRatio });
+  drawHeaderScrim(canvas, paints, scene);
   drawTrails(canvas, timeline, resources, scene);
   drawLabelLeaders(canvas, paints, labels);
   drawAirports(canvas, timeline, paints, scene);
   if (photo) drawPhotoLeader(canvas, paints, photo);
-  drawFilmAircraft(canvas, timeline, resources, scene, pixelRatio);
+
   drawClosing(canvas, timeline, resources, timeSec);
   drawLabelTexts(canvas, paints, labels);
+  drawFilmAircraft(canvas, timeline, resources, scene, pixelRatio);
   if (photo) drawPhotoCard(canvas, paints, photo);
   drawCounters(canvas, timeline, resources, scene);
   drawOpening(canvas, timeline, resources, timeSec);

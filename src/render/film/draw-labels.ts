@@ -3,8 +3,8 @@ import type { SkCanvas, SkPoint } from "@shopify/react-native-skia";
 import { clamp, easeOut, getSpanOpacity, mix } from "@/core/films/timeline/easing";
 import type { FilmScene } from "@/core/films/timeline/film-scene";
 import type { FilmTimeline, PlaceLabel } from "@/core/films/timeline/film-timeline";
+import { getScreenBox, projectAnchor } from "@/core/films/timeline/label-geometry";
 import { LABEL_FADE_SEC } from "@/core/films/timeline/place-labels";
-import { projectPosition } from "@/core/geo/camera";
 
 import type { FilmPaints } from "./film-paints";
 import type { FilmResources } from "./film-resources";
@@ -30,11 +30,13 @@ export function listVisibleLabels(
     const opacity = getSpanOpacity(label, scene.timeSec, LABEL_FADE_SEC);
     if (opacity === 0) return;
     const sprite = resources.labelSprites[index];
-    const point = projectPosition(scene.projection, label.position);
+    const point = projectAnchor(label.anchor, scene);
     // The sprite is narrower than the reserved box, and keeps to the side nearest to the place.
-    const { left, top, right, bottom } = label.box;
-    const x = point.x + clamp(0, left + sprite.width / 2, right - sprite.width / 2);
-    const center = { x, y: point.y + (top + bottom) / 2 };
+    const { left, top, right, bottom } = getScreenBox(label.box, point);
+    const center = {
+      x: clamp(point.x, left + sprite.width / 2, right - sprite.width / 2),
+      y: (top + bottom) / 2,
+    };
     const arrival = easeOut(0, 0.45, scene.timeSec - label.startSec);
     visibleLabels.push({ label, sprite, point, center, opacity, arrival });
   });

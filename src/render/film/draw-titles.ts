@@ -2,9 +2,11 @@ import type { SkCanvas, SkPaint } from "@shopify/react-native-skia";
 
 import { easeOut, smoothstep } from "@/core/films/timeline/easing";
 import { FILM_HEIGHT_PX, FILM_WIDTH_PX } from "@/core/films/timeline/film-input";
+import type { FilmScene } from "@/core/films/timeline/film-scene";
 import type { FilmTimeline } from "@/core/films/timeline/film-timeline";
+import { getDotProduct } from "@/core/geo/vector";
 
-import { CLOSING_SCRIM_TOP } from "./film-paints";
+import { CLOSING_SCRIM_TOP, HEADER_SCRIM_BOTTOM, type FilmPaints } from "./film-paints";
 import type { FilmResources } from "./film-resources";
 import { drawSprite } from "./sprite";
 import type { TitlePart } from "./title-sprites";
@@ -24,6 +26,18 @@ function drawParts(
     const arrival = easeOut(0, RISE_SEC, elapsedSec - index * staggerSec);
     drawSprite(canvas, paint, sprite, x, y + RISE_PX * (1 - arrival), arrival * opacity);
   });
+}
+
+/** The text at the top stands on the black of space, which needs a scrim only when the sun is there. */
+export function drawHeaderScrim(
+  canvas: SkCanvas,
+  { headerScrim }: FilmPaints,
+  { projection, sunDirection }: FilmScene,
+): void {
+  const opacity = smoothstep(0.72, 0.86, getDotProduct(sunDirection, projection.forward));
+  if (opacity === 0) return;
+  headerScrim.setAlphaf(opacity);
+  canvas.drawRect({ x: 0, y: 0, width: FILM_WIDTH_PX, height: HEADER_SCRIM_BOTTOM }, headerScrim);
 }
 
 export function drawOpening(
@@ -54,8 +68,8 @@ export function drawClosing(
 ): void {
   const elapsedSec = timeSec - timeline.pullBack.startSec - 0.5;
   if (elapsedSec <= -0.2) return;
-  const { scrim, sprite } = resources.paints;
-  scrim.setAlphaf(smoothstep(-0.2, 0.5, elapsedSec));
+  const { closingScrim, sprite } = resources.paints;
+  closingScrim.setAlphaf(smoothstep(-0.2, 0.5, elapsedSec));
   canvas.drawRect(
     {
       x: 0,
@@ -63,7 +77,7 @@ export function drawClosing(
       width: FILM_WIDTH_PX,
       height: FILM_HEIGHT_PX - CLOSING_SCRIM_TOP,
     },
-    scrim,
+    closingScrim,
   );
   drawParts(canvas, sprite, resources.closingCard, { elapsedSec, staggerSec: 0.05, opacity: 1 });
 }

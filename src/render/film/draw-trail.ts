@@ -4,18 +4,17 @@ import { clamp, mix, smoothstep } from "@/core/films/timeline/easing";
 import { FILM_HEIGHT_PX } from "@/core/films/timeline/film-input";
 import type { FilmScene } from "@/core/films/timeline/film-scene";
 import type { FilmTimeline, LegPath } from "@/core/films/timeline/film-timeline";
-import { getPathPosition, raisePosition, samplePath } from "@/core/films/timeline/leg-path";
+import { getPathPosition, raisePosition } from "@/core/films/timeline/leg-path";
 import { getAngle } from "@/core/films/timeline/sphere";
 import { projectPosition, type Projection } from "@/core/geo/camera";
 import { EARTH_RADIUS_KM } from "@/core/geo/great-circle";
-import { getVectorLength } from "@/core/geo/vector";
+import { getDotProduct, getVectorLength } from "@/core/geo/vector";
 import { getVisibleRuns, traceRouteLines } from "@/render/globe/draw-route-lines";
 import type { RouteLine } from "@/render/globe/route-line";
 
 import type { FilmResources } from "./film-resources";
 import {
   addRibbon,
-  addRung,
   createRibbonMesh,
   drawRibbonMesh,
   type RibbonMesh,
@@ -27,8 +26,8 @@ const GLOW_HALF_WIDTH_PX = 38;
 /** A ribbon folds over itself where its points are much closer together than it is wide. */
 const CORE_SPACING_PX = 3;
 const GLOW_SPACING_PX = 34;
+const BRIDGE_GLOW_OPACITY = 0.6;
 const DOT_SPACING_PER_ALTITUDE = 0.024;
-const CURTAIN_RUNG_COUNT = 32;
 
 /** The part of `line` that the aircraft has flown, ending at the aircraft. */
 function cutRouteLine(line: RouteLine, path: LegPath, progress: number): RouteLine {
@@ -65,28 +64,17 @@ function toRibbonPoints(
   return points;
 }
 
-/** A veil from the flown path down to the ground, which shows its height. */
-function addCurtain(
+function addGlow(
   mesh: RibbonMesh,
-  projection: Projection,
-  path: LegPath,
-  progress: number,
+  run: readonly SkPoint[],
+  closeness: number,
+  opacity: number,
 ): void {
-  let isJoined = false;
-  for (let step = 0; step <= Math.ceil(progress * CURTAIN_RUNG_COUNT); step++) {
-    const rungProgress = Math.min(progress, step / CURTAIN_RUNG_COUNT);
-    const { ground } = samplePath(path, rungProgress);
-    const left = projectPosition(
-      projection,
-      raisePosition(ground, path.peakHeightKm, rungProgress),
-    );
-    const right = projectPosition(projection, ground);
-    const isVisible = left.isVisible && right.isVisible && right.y < 3 * FILM_HEIGHT_PX;
-    const opacity =
-      progress === 1 ? 1 : smoothstep(0, 2 / CURTAIN_RUNG_COUNT, progress - rungProgress);
-    if (isVisible) addRung(mesh, { left, right, leftAcross: 0, opacity, isJoined });
-    isJoined = isVisible;
-  }
+  const points = toRibbonPoints(run, GLOW_HALF_WIDTH_PX, GLOW_SPACING_PX, closeness);
+  points.forEach((point, index) => {
+    point.opacity = index === 0 || index === points.length - 1 ? 0 : opacity;
+  });
+  addRibbon(mesh, points);
 }
 
 /** Dots fixed along the rest of the current leg. */
@@ -97,6 +85,7 @@ function listDotsAhead(projection: Projection, path: LegPath, progress: number):
     1,
     Math.round((path.cruiseCameraAltitudeKm * DOT_SPACING_PER_ALTITUDE) / sampleKm),
   );
+  const minGroundCosine = mix(1, getVectorLength(projection.position), 0.45);
   const dots: SkPoint[] = [];
   for (let index = samples.length - 1; index > progress * (samples.length - 1); index -= stride) {
     const position = raisePosition(
@@ -105,7 +94,10 @@ function listDotsAhead(projection: Projection, path: LegPath, progress: number):
       index / (samples.length - 1),
     );
     const point = projectPosition(projection, position);
-    if (point.isVisible) dots.push(point);
+    // Past the horizon the raised path would stand in the sky as a hook.
+    const isOverGround =
+      getDotProduct(samples[index].ground, projection.position) > minGroundCosine;
+    if (point.isVisible && isOverGround) dots.push(point);
   }
   return dots;
 }
@@ -127,11 +119,6 @@ export function drawTrails(
   const closeness = 1 - smoothstep(0.6, 2, getVectorLength(projection.position) - 1);
 
   if (!timeline.isWide) {
-    const curtain = createRibbonMesh();
-    timeline.legs.slice(0, legIndex + 1).forEach((leg, index) => {
-      addCurtain(curtain, projection, leg.path, index < legIndex ? 1 : progress);
-    });
-    drawRibbonMesh(canvas, curtain, paints.curtain);
     paints.dotsAhead.setAlphaf(
       0.75 *
         smoothstep(0, 0.4, scene.timeSec - (legIndex > 0 ? timeline.legs[legIndex].startSec : 0)),
@@ -140,22 +127,20 @@ export function drawTrails(
     if (dots.length > 0) canvas.drawPoints(PointMode.Points, dots, paints.dotsAhead);
   }
 
+  const bridgedLines = lines.filter((line) => line.isBridged.includes(true));
   const [glow, core] = [createRibbonMesh(), createRibbonMesh()];
   for (const run of lines.flatMap((line) => getVisibleRuns(projection, line, false))) {
-    const glowPoints = toRibbonPoints(run, GLOW_HALF_WIDTH_PX, GLOW_SPACING_PX, closeness);
-    glowPoints[0].opacity = 0;
-    glowPoints[glowPoints.length - 1].opacity = 0;
-    addRibbon(glow, glowPoints);
+    addGlow(glow, run, closeness, 1);
     addRibbon(core, toRibbonPoints(run, CORE_HALF_WIDTH_PX, CORE_SPACING_PX, closeness));
+  }
+  for (const run of bridgedLines.flatMap((line) => getVisibleRuns(projection, line, true))) {
+    addGlow(glow, run, closeness, BRIDGE_GLOW_OPACITY);
   }
   drawRibbonMesh(canvas, glow, paints.trailGlow);
   drawRibbonMesh(canvas, core, paints.trailCore);
 
-  const bridgedPath = traceRouteLines(
-    projection,
-    lines.filter((line) => line.isBridged.includes(true)),
-    true,
-  );
+  if (bridgedLines.length === 0) return;
+  const bridgedPath = traceRouteLines(projection, bridgedLines, true);
   canvas.drawPath(bridgedPath, paints.bridge);
   bridgedPath.dispose();
 }

@@ -4,8 +4,10 @@ export const FILM_COLORS = {
   text: "#F4EFE6",
   muted: "#B9C0CE",
   accent: "#F5A843",
-  sea: "#D3E8FA",
-  scrim: "rgba(5, 7, 13, 0.72)",
+  trail: "#FFCB72",
+  sea: "#E2F1FF",
+  seaScrim: "rgba(4, 20, 48, 0.66)",
+  scrim: "rgba(5, 7, 13, 0.78)",
   hairline: "rgba(244, 239, 230, 0.24)",
   shadow: "rgba(2, 6, 16, 0.8)",
 } as const;

@@ -7,6 +7,7 @@ import { FILM_COLORS } from "./film-colors";
 import { createPaint, type PaintOptions } from "./paints";
 import { createRibbonPaint, type RibbonStyle } from "./ribbon";
 
+export const HEADER_SCRIM_BOTTOM = 620;
 export const CLOSING_SCRIM_TOP = CLOSING_FIGURES_TOP - 190;
 
 const PLAIN_PAINTS = {
@@ -29,36 +30,35 @@ const RIBBON_PAINTS = {
     edgeColor: [1, 0.52, 0.1, 0.2],
     solidFraction: 0,
   },
-  curtain: {
-    centerColor: [1, 0.68, 0.26, 0.26],
-    edgeColor: [1, 0.68, 0.26, 0.14],
-    solidFraction: 0,
-  },
   contrail: { centerColor: [1, 1, 1, 0.9], edgeColor: [0.92, 0.96, 1, 0.6], solidFraction: 0.1 },
 } satisfies Record<string, RibbonStyle>;
 
 /** Made once per film. Drawing code sets the alpha of a paint that fades before each use. */
 export type FilmPaints = Record<
-  keyof typeof PLAIN_PAINTS | keyof typeof RIBBON_PAINTS | "bridge" | "scrim",
+  | keyof typeof PLAIN_PAINTS
+  | keyof typeof RIBBON_PAINTS
+  | "bridge"
+  | "headerScrim"
+  | "closingScrim",
   SkPaint
 >;
 
 function createBridgePaint(): SkPaint {
-  const paint = createPaint({ color: FILM_COLORS.accent, strokeWidth: 7 });
-  const dashes = Skia.PathEffect.MakeDash([14, 20]);
+  const paint = createPaint({ color: FILM_COLORS.trail, strokeWidth: 8 });
+  const dashes = Skia.PathEffect.MakeDash([20, 20]);
   paint.setPathEffect(dashes);
   dashes.dispose();
   return paint;
 }
 
-/** Darkens the ground under the closing figures. */
-function createScrimPaint(): SkPaint {
+/** A vertical gradient of the background colour, through `stops` of a row and an alpha. */
+function createScrimPaint(stops: readonly [y: number, alpha: number][]): SkPaint {
   const [red, green, blue] = Skia.Color(FILM_COLORS.background);
   const shader = Skia.Shader.MakeLinearGradient(
-    { x: 0, y: CLOSING_SCRIM_TOP },
+    { x: 0, y: 0 },
     { x: 0, y: FILM_HEIGHT_PX },
-    [0, 0.08, 0.36, 0.7, 0.84, 0.9].map((alpha) => Float32Array.of(red, green, blue, alpha)),
-    [0, 0.08, 0.18, 0.3, 0.46, 1],
+    stops.map(([, alpha]) => Float32Array.of(red, green, blue, alpha)),
+    stops.map(([y]) => y / FILM_HEIGHT_PX),
     TileMode.Clamp,
   );
   const paint = Skia.Paint();
@@ -73,7 +73,19 @@ export function createFilmPaints(): FilmPaints {
     ...mapValues(PLAIN_PAINTS, createPaint),
     ...mapValues(RIBBON_PAINTS, createRibbonPaint),
     bridge: createBridgePaint(),
-    scrim: createScrimPaint(),
+    headerScrim: createScrimPaint([
+      [0, 0.8],
+      [HEADER_SCRIM_BOTTOM - 170, 0.72],
+      [HEADER_SCRIM_BOTTOM - 60, 0.2],
+      [HEADER_SCRIM_BOTTOM, 0],
+    ]),
+    closingScrim: createScrimPaint([
+      [CLOSING_SCRIM_TOP, 0],
+      [CLOSING_SCRIM_TOP + 60, 0.08],
+      [CLOSING_SCRIM_TOP + 130, 0.4],
+      [CLOSING_FIGURES_TOP + 10, 0.74],
+      [CLOSING_FIGURES_TOP + 120, 0.82],
+    ]),
   };
 }
 

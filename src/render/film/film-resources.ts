@@ -51,7 +51,7 @@ export async function createFilmResources(
     aircraft: createAircraftResources(),
     aircraftShadow: createAircraftIcon(128, { color: "black", blurSigma: 2.5 }),
     paints: createFilmPaints(),
-    counters: createCounterResources(fonts, timeline),
+    counters: createCounterResources(fonts),
     openingTitle: createOpeningTitle(fonts, text),
     closingCard: createClosingCard(fonts, text),
     routeLines: timeline.legs.map(({ path: { trail } }) => ({

@@ -17,6 +17,8 @@ export interface Figure {
 export interface FilmText {
   /** Flight number or count, and date. */
   caption: string;
+  /** Leaves out what `headline` says. */
+  closingCaption: string;
   origin: string;
   /** The line under `origin`, such as "to New York". */
   destinationLine: string;
@@ -86,17 +88,25 @@ function listFigures({ legs, units }: FilmTimeline): Figure[] {
   return figures;
 }
 
+function getHeadline(stops: readonly Airport[], flightCount: number): string[] {
+  if (stops.length <= MAX_HEADLINE_CODE_COUNT) return stops.map(getAirportCode);
+  return [formatFlightCount(flightCount)];
+}
+
 export function getFilmText(timeline: FilmTimeline): FilmText {
   const flights = timeline.legs.map((leg) => leg.flight);
   const stops = listStops(flights);
-  const hasCodeHeadline = stops.length <= MAX_HEADLINE_CODE_COUNT;
+  const headline = getHeadline(stops, flights.length);
   const name = flights.length === 1 ? flights[0].flightNumber : formatFlightCount(flights.length);
+  const dates = formatDateRange(flights);
+  const caption = name ? `${name} · ${dates}` : dates;
   const pathCredits = new Set(flights.flatMap((flight) => flight.pathCredit ?? []));
   return {
-    caption: [name, formatDateRange(flights)].filter(Boolean).join(" · "),
+    caption,
+    closingCaption: headline[0] === name ? dates : caption,
     origin: stops[0].city,
     ...describeDestination(stops),
-    headline: hasCodeHeadline ? stops.map(getAirportCode) : [formatFlightCount(flights.length)],
+    headline,
     figures: listFigures(timeline),
     credits: [
       t`Imagery: NASA · Places: Natural Earth, GeoNames`,
@@ -105,17 +115,19 @@ export function getFilmText(timeline: FilmTimeline): FilmText {
   };
 }
 
-/** Keeps its width while it counts, unlike `formatDuration`: "0h 05m", or "05m" in a short film. */
-export function formatRunningDuration(durationMin: number, totalMin: number): string {
+/** Keeps its width while it counts, unlike `formatDuration`: "0h 05m". */
+export function formatRunningDuration(durationMin: number): string {
   const hours = Math.floor(Math.round(durationMin) / 60);
   const minutes = String(Math.round(durationMin) % 60).padStart(2, "0");
-  return Math.round(totalMin) < 60 ? t`${minutes}m` : t`${hours}h ${minutes}m`;
+  return t`${hours}h ${minutes}m`;
 }
 
-/** Splits "6,189 km" or "8h 50m" so that the numbers can be set larger than their units. */
-export function splitFigure(value: string): { text: string; isNumber: boolean }[] {
-  return (value.match(/[\d.,]+|[^\d.,]+/g) ?? []).map((text) => ({
+export type FigureRunKind = "digits" | "separator" | "unit";
+
+/** Splits "6,189 km" or "8h 50m": units are set smaller, and a monospaced comma would leave a gap. */
+export function splitFigure(value: string): { text: string; kind: FigureRunKind }[] {
+  return (value.match(/\d+|[.,]|[^\d.,]+/g) ?? []).map((text) => ({
     text,
-    isNumber: /\d/.test(text),
+    kind: /\d/.test(text) ? "digits" : /[.,]/.test(text) ? "separator" : "unit",
   }));
 }

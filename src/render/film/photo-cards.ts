@@ -5,13 +5,14 @@ import {
   Skia,
   type SkCanvas,
   type SkImage,
+  type SkRRect,
 } from "@shopify/react-native-skia";
 
 import { clamp, easeOut, getSpanOpacity, smoothstep } from "@/core/films/timeline/easing";
 import { FILM_HEIGHT_PX, FILM_WIDTH_PX } from "@/core/films/timeline/film-input";
 import type { FilmScene } from "@/core/films/timeline/film-scene";
 import type { FilmTimeline } from "@/core/films/timeline/film-timeline";
-import { MAX_PHOTO_CARD_PX } from "@/core/films/timeline/photo-slots";
+import { PHOTO_CARD_SIZE } from "@/core/films/timeline/photo-slots";
 import { projectPosition } from "@/core/geo/camera";
 
 import { drawLeader, type VisibleLabel } from "./draw-labels";
@@ -41,8 +42,8 @@ const ROTATION_ALLOWANCE = 0.95;
 
 function drawCard(photo: SkImage): Sprite {
   const aspectRatio = clamp(photo.width() / photo.height(), MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
-  const width = Math.round(MAX_PHOTO_CARD_PX * Math.min(1, aspectRatio));
-  const height = Math.round(MAX_PHOTO_CARD_PX / Math.max(1, aspectRatio));
+  const width = Math.round(Math.min(PHOTO_CARD_SIZE.width, PHOTO_CARD_SIZE.height * aspectRatio));
+  const height = Math.round(width / aspectRatio);
   const frame = {
     x: BORDER_PX,
     y: BORDER_PX,
@@ -57,12 +58,12 @@ function drawCard(photo: SkImage): Sprite {
     height: frame.height * scale,
   };
   return createSprite({ width, height, margin: 52 }, (canvas) => {
-    const shape = (y: number): ReturnType<typeof Skia.RRectXY> =>
+    const createShape = (y: number): SkRRect =>
       Skia.RRectXY({ x: 0, y, width, height }, CORNER_RADIUS_PX, CORNER_RADIUS_PX);
     withPaint({ color: "rgba(0, 0, 0, 0.55)", blurSigma: 15 }, (paint) =>
-      canvas.drawRRect(shape(10), paint),
+      canvas.drawRRect(createShape(10), paint),
     );
-    withPaint({ color: FILM_COLORS.text }, (paint) => canvas.drawRRect(shape(0), paint));
+    withPaint({ color: FILM_COLORS.text }, (paint) => canvas.drawRRect(createShape(0), paint));
     const innerRadius = CORNER_RADIUS_PX - BORDER_PX;
     canvas.clipRRect(Skia.RRectXY(frame, innerRadius, innerRadius), ClipOp.Intersect, true);
     canvas.drawImageRectOptions(photo, crop, frame, FilterMode.Linear, MipmapMode.Linear);
@@ -99,10 +100,11 @@ export function findVisiblePhoto(
   const departure = smoothstep(slot.endSec - 0.3, slot.endSec, timeSec);
   const drift = (timeSec - slot.startSec) / (slot.endSec - slot.startSec);
   const scale =
-    ((right - left) / MAX_PHOTO_CARD_PX) *
+    ((right - left) / PHOTO_CARD_SIZE.width) *
     ROTATION_ALLOWANCE *
     (0.97 + 0.03 * drift - 0.12 * departure);
-  const spareWidth = (right - left) * ROTATION_ALLOWANCE * (1 - sprite.width / MAX_PHOTO_CARD_PX);
+  const spareWidth =
+    (right - left) * ROTATION_ALLOWANCE * (1 - sprite.width / PHOTO_CARD_SIZE.width);
   const point = projectPosition(scene.projection, slot.position);
   const insetPx = Math.min(point.x, FILM_WIDTH_PX - point.x, FILM_HEIGHT_PX - point.y);
   return {

@@ -59,18 +59,6 @@ export function createRibbonMesh(): RibbonMesh {
   return { positions: [], coordinates: [], indices: [] };
 }
 
-/** Adds the cross-section from `left` to `right`, joined to the previous one if `isJoined`. */
-export function addRung(
-  mesh: RibbonMesh,
-  rung: { left: SkPoint; right: SkPoint; leftAcross: number; opacity: number; isJoined: boolean },
-): void {
-  const index = mesh.positions.length;
-  const x = rung.opacity + (index % 4) * COORDINATE_JITTER;
-  mesh.positions.push(rung.left, rung.right);
-  mesh.coordinates.push({ x, y: rung.leftAcross }, { x, y: 1 });
-  if (rung.isJoined) mesh.indices.push(index - 2, index - 1, index, index, index - 1, index + 1);
-}
-
 /** Adds a soft line along `points`. Unlike a stroke, its width and opacity vary along it. */
 export function addRibbon(mesh: RibbonMesh, points: readonly RibbonPoint[]): void {
   points.forEach(({ x, y, halfWidth, opacity }, index) => {
@@ -78,9 +66,22 @@ export function addRibbon(mesh: RibbonMesh, points: readonly RibbonPoint[]): voi
     const next = points[index + 1] ?? points[index];
     const [alongX, alongY] = [next.x - previous.x, next.y - previous.y];
     const scale = halfWidth / (Math.sqrt(alongX * alongX + alongY * alongY) || 1);
-    const left = { x: x + alongY * scale, y: y - alongX * scale };
-    const right = { x: x - alongY * scale, y: y + alongX * scale };
-    addRung(mesh, { left, right, leftAcross: -1, opacity, isJoined: index > 0 });
+    const vertexIndex = mesh.positions.length;
+    const coordinateX = opacity + (index % 2) * COORDINATE_JITTER;
+    mesh.positions.push(
+      { x: x + alongY * scale, y: y - alongX * scale },
+      { x: x - alongY * scale, y: y + alongX * scale },
+    );
+    mesh.coordinates.push({ x: coordinateX, y: -1 }, { x: coordinateX, y: 1 });
+    if (index === 0) return;
+    mesh.indices.push(
+      vertexIndex - 2,
+      vertexIndex - 1,
+      vertexIndex,
+      vertexIndex,
+      vertexIndex - 1,
+      vertexIndex + 1,
+    );
   });
 }
 

@@ -4,7 +4,7 @@ import { FILM_WIDTH_PX } from "@/core/films/timeline/film-input";
 
 import { FILM_COLORS } from "./film-colors";
 import type { FilmFonts } from "./film-fonts";
-import { splitFigure, type Figure, type FilmText } from "./film-text";
+import { splitFigure, type Figure, type FigureRunKind, type FilmText } from "./film-text";
 import { withPaint } from "./paints";
 import { createSprite, type Sprite } from "./sprite";
 import { createTextSprite, layOutLine, toCaptionSpan, type TextSpan } from "./text-line";
@@ -20,7 +20,12 @@ const CENTER_X = FILM_WIDTH_PX / 2;
 const CONTENT_WIDTH_PX = 920;
 const TITLE_SIZE_PX = 136;
 const HEADLINE_SIZE_PX = 150;
-const FIGURE_GAP_PX = 36;
+const FIGURE_GAP_PX = 44;
+const FIGURE_STYLES: Record<FigureRunKind, Omit<TextSpan, "text">> = {
+  digits: { family: "mono", sizePx: 60, tracking: -0.01 },
+  separator: { family: "sans", sizePx: 60 },
+  unit: { family: "sans", sizePx: 36, color: FILM_COLORS.muted, tracking: 0.04 },
+};
 
 /** The city in upright serif, and the words around it in amber italics. */
 function getDestinationSpans(
@@ -85,11 +90,7 @@ function createHeadline(fonts: FilmFonts, words: readonly string[]): Sprite {
 
 function getValueSpans({ value, isNumeric }: Figure): TextSpan[] {
   if (!isNumeric) return [{ text: value, family: "sans", sizePx: 48 }];
-  return splitFigure(value).map(({ text, isNumber }) =>
-    isNumber
-      ? { text, family: "mono", sizePx: 60, tracking: -0.04 }
-      : { text, family: "sans", sizePx: 36, color: FILM_COLORS.muted },
-  );
+  return splitFigure(value).map(({ text, kind }) => ({ text, ...FIGURE_STYLES[kind] }));
 }
 
 function createFigureParts(fonts: FilmFonts, figures: readonly Figure[]): TitlePart[] {
@@ -127,9 +128,9 @@ export function createClosingCard(fonts: FilmFonts, text: FilmText): TitlePart[]
     );
   });
   return [
-    createLinePart(fonts, [toCaptionSpan(text.caption, 28)], 244),
-    { sprite: createHeadline(fonts, text.headline), x: CENTER_X, y: 346 },
-    createLinePart(fonts, cityPair, 458),
+    createLinePart(fonts, [toCaptionSpan(text.closingCaption, 28)], 238),
+    { sprite: createHeadline(fonts, text.headline), x: CENTER_X, y: 344 },
+    createLinePart(fonts, cityPair, 464),
     ...createFigureParts(fonts, text.figures),
     ...credits,
   ];

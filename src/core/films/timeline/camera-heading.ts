@@ -2,6 +2,7 @@ import { RADIANS_PER_DEGREE } from "@/core/geo/great-circle";
 import { getCrossProduct, getDotProduct, normalizeVector, type Vector3 } from "@/core/geo/vector";
 
 import { clamp, interpolateStops, mix, smoothstep } from "./easing";
+import type { FilmLengthSec } from "./film-input";
 import { findLegIndex } from "./film-schedule";
 import { KEYFRAME_RATE, type FilmLeg, type FilmPlan } from "./film-timeline";
 import { smoothSeries } from "./series";
@@ -10,12 +11,12 @@ import { getTangent, getTurnAngle, NORTH_POLE, turnTangent } from "./sphere";
 /** The direction that should point up the screen when the camera looks at `target` at `timeSec`. */
 type HeadingRule = (target: Vector3, timeSec: number) => Vector3;
 
-export const MAX_TURN_DEG_PER_SEC = 55;
+const MAX_TURN_DEG_PER_SEC = 55;
 const SMOOTHING_SEC = 0.45;
 const JOURNEY_LEAN_DEG = 32;
 
 /** Degrees between the camera's heading and the course, by the fraction of the leg's time. */
-const ORBIT_STOPS: Record<number, [number, number][]> = {
+const ORBIT_STOPS: Record<FilmLengthSec, [number, number][]> = {
   15: [
     [0, 62],
     [0.4, 24],
@@ -46,7 +47,7 @@ const ORBIT_STOPS: Record<number, [number, number][]> = {
 /** Circles behind the aircraft, on the side from which north is closer to the top of the screen. */
 function createChaseRule(
   { path: { samples }, startSec, endSec }: FilmLeg,
-  lengthSec: number,
+  lengthSec: FilmLengthSec,
 ): HeadingRule {
   // The course is that of the great circle between the airports, so no turn of a track spins the camera.
   const destination = samples[samples.length - 1].ground;
@@ -76,8 +77,12 @@ function createNorthUpRule({ legs, isWide }: FilmPlan): HeadingRule {
   };
 }
 
-/** The `ahead` vector for each of `targets`. The last one points north. */
-export function buildCameraHeadings(plan: FilmPlan, targets: readonly Vector3[]): Vector3[] {
+/** The `ahead` vector for each of `targets`. The last one is `finalAhead`. */
+export function buildCameraHeadings(
+  plan: FilmPlan,
+  targets: readonly Vector3[],
+  finalAhead: Vector3,
+): Vector3[] {
   const { legs, pullBack } = plan;
   const isChase = legs.length === 1 && !legs[0].path.isCircuit;
   const getHeading = isChase ? createChaseRule(legs[0], plan.lengthSec) : createNorthUpRule(plan);
@@ -101,13 +106,9 @@ export function buildCameraHeadings(plan: FilmPlan, targets: readonly Vector3[])
   });
 
   const lastIndex = targets.length - 1;
-  const northAngle = unwrapAngle(
-    lastIndex,
-    getTangent(targets[lastIndex], NORTH_POLE),
-    angles[lastIndex],
-  );
+  const finalAngle = unwrapAngle(lastIndex, finalAhead, angles[lastIndex]);
   const maxStep = (MAX_TURN_DEG_PER_SEC * RADIANS_PER_DEGREE) / KEYFRAME_RATE;
-  let nextAngle = northAngle;
+  let nextAngle = finalAngle;
   for (let index = lastIndex; index >= 0; index--) {
     const weight = smoothstep(
       pullBack.startSec - 2,
@@ -115,7 +116,7 @@ export function buildCameraHeadings(plan: FilmPlan, targets: readonly Vector3[])
       index / KEYFRAME_RATE,
     );
     nextAngle = clamp(
-      mix(angles[index], northAngle, weight),
+      mix(angles[index], finalAngle, weight),
       nextAngle - maxStep,
       nextAngle + maxStep,
     );

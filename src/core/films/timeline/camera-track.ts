@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE } from "@/core/geo/great-circle";
+import { EARTH_RADIUS_KM, getDistanceKm, RADIANS_PER_DEGREE } from "@/core/geo/great-circle";
 import type { Vector3 } from "@/core/geo/vector";
 
 import { buildCameraHeadings } from "./camera-heading";
@@ -8,14 +8,25 @@ import { findLegIndex, getLegProgress } from "./film-schedule";
 import { KEYFRAME_RATE, type CameraKeyframe, type FilmPlan, type TimeSpan } from "./film-timeline";
 import { samplePath } from "./leg-path";
 import { findOverviewCamera } from "./overview-camera";
-import { createSeries, dilateSeries, smoothSeries, smoothUnitVectors } from "./series";
+import {
+  createSeries,
+  dilateSeries,
+  raiseToMaxSlope,
+  smoothSeries,
+  smoothUnitVectors,
+} from "./series";
 import { getAngle, limitAngularSpeed, slerp } from "./sphere";
 
-const MIN_ALTITUDE_KM = 150;
+const MIN_ALTITUDE_KM = 130;
 /** The altitude is at least the distance that the target covers in this time. */
 const ALTITUDE_PER_SPEED_SEC = 2;
 /** The altitude is at least this many times the aircraft's distance from the target. */
 const ALTITUDE_PER_OFFSET = 7;
+/** Across a gap, the altitude is this many times its length, so that both airports are in view. */
+const ALTITUDE_PER_GAP = 3.6;
+/** In natural logarithms of the altitude. */
+const MAX_ZOOM_PER_SEC = 1.3;
+const MAX_PULL_BACK_RATIO = 16;
 const MAX_TARGET_DEG_PER_SEC = 130;
 /** The camera keeps rising slowly behind the closing card, by this factor in all. */
 const CLOSING_DRIFT = 1.04;
@@ -35,9 +46,14 @@ function getFocus({ legs }: FilmPlan, timeSec: number): Vector3 {
 
 /** Climbs with the aircraft. The shorter the leg on screen, the less the camera descends at its ends. */
 function getPreferredAltitudeKm({ legs, isWide }: FilmPlan, timeSec: number): number {
-  const leg = legs[findLegIndex(legs, timeSec)];
+  const legIndex = findLegIndex(legs, timeSec);
+  const [leg, nextLeg] = [legs[legIndex], legs.at(legIndex + 1)];
   const cruiseKm = leg.path.cruiseCameraAltitudeKm;
   if (isWide) return cruiseKm * 2.2;
+  if (nextLeg && timeSec > leg.endSec) {
+    const gapKm = getDistanceKm(leg.flight.arrivalAirport, nextLeg.flight.departureAirport);
+    return Math.max(cruiseKm, gapKm * ALTITUDE_PER_GAP);
+  }
   const durationSec = leg.endSec - leg.startSec;
   const groundFactor = mix(0.85, 0.42, smoothstep(2.5, 9, durationSec));
   const climb = getSpanOpacity(leg, timeSec, Math.min(3.6, durationSec / 2));
@@ -59,18 +75,27 @@ function buildAltitudes(
   plan: FilmPlan,
   focuses: readonly Vector3[],
   targets: readonly Vector3[],
+  overviewKm: number,
 ): number[] {
-  const radius = Math.round((plan.isWide ? 0.9 : 0.4) * KEYFRAME_RATE);
   const requiredKm = targets.map((target, index) => {
     const speed = getAngle(target, targets[index + 1] ?? target) * KEYFRAME_RATE;
     const offset = getAngle(target, focuses[index]);
-    return Math.max(speed * ALTITUDE_PER_SPEED_SEC, offset * ALTITUDE_PER_OFFSET) * EARTH_RADIUS_KM;
+    const closingKm =
+      index / KEYFRAME_RATE < plan.pullBack.startSec ? 0 : overviewKm / MAX_PULL_BACK_RATIO;
+    return Math.max(
+      closingKm,
+      Math.max(speed * ALTITUDE_PER_SPEED_SEC, offset * ALTITUDE_PER_OFFSET) * EARTH_RADIUS_KM,
+    );
   });
+  const radius = Math.round((plan.isWide ? 0.9 : 0.4) * KEYFRAME_RATE);
   const logAltitudes = dilateSeries(requiredKm, radius).map((altitudeKm, index) => {
     const preferredKm = getPreferredAltitudeKm(plan, index / KEYFRAME_RATE);
     return Math.log(Math.min(MAX_CAMERA_ALTITUDE_KM, Math.max(altitudeKm, preferredKm)));
   });
-  return smoothSeries(logAltitudes, radius * 0.9).map(Math.exp);
+  return smoothSeries(
+    raiseToMaxSlope(logAltitudes, MAX_ZOOM_PER_SEC / KEYFRAME_RATE),
+    radius * 0.8,
+  ).map(Math.exp);
 }
 
 /** 1 while a photo is on screen and through short pauses between photos, and 0 otherwise. */
@@ -121,22 +146,25 @@ export function buildCameraTrack(
   const overview = findOverviewCamera(plan.legs);
   const titleEndSec = plan.openingTitle.endSec;
 
-  const cameras = buildAltitudes(plan, focuses, targets).map((altitudeKm, index) => {
-    const timeSec = index / KEYFRAME_RATE;
-    const titleShift = 130 * (1 - smoothstep(titleEndSec - 1.2, titleEndSec + 1, timeSec));
-    const wideWeight = smoothstep(3000, MAX_CAMERA_ALTITUDE_KM, altitudeKm);
-    const targetY = mix(plan.isWide ? 1130 : 1230, 1040, wideWeight) + titleShift / 2;
-    const camera = {
-      target: targets[index],
-      altitudeKm,
-      targetY: mix(targetY, 1430, photoWeights[index]),
-      horizonY: 560 + titleShift + 90 * photoWeights[index],
-    };
-    return pullBackCamera(camera, overview, plan, timeSec);
-  });
+  const cameras = buildAltitudes(plan, focuses, targets, overview.altitudeKm).map(
+    (altitudeKm, index) => {
+      const timeSec = index / KEYFRAME_RATE;
+      const titleShift = 130 * (1 - smoothstep(titleEndSec - 1.2, titleEndSec + 1, timeSec));
+      const wideWeight = smoothstep(3000, MAX_CAMERA_ALTITUDE_KM, altitudeKm);
+      const targetY = mix(plan.isWide ? 1130 : 1230, 1040, wideWeight) + titleShift / 2;
+      const camera = {
+        target: targets[index],
+        altitudeKm,
+        targetY: mix(targetY, 1430, photoWeights[index]),
+        horizonY: 560 + titleShift + 90 * photoWeights[index],
+      };
+      return pullBackCamera(camera, overview, plan, timeSec);
+    },
+  );
   const headings = buildCameraHeadings(
     plan,
     cameras.map((camera) => camera.target),
+    overview.ahead,
   );
   return cameras.map((camera, index) => ({ ...camera, ahead: headings[index] }));
 }

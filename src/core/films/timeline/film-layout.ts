@@ -34,11 +34,6 @@ export function doBoxesOverlap(a: Box, b: Box, marginPx: number = 0): boolean {
   );
 }
 
-export function isBoxInside(inner: Box, outer: Box): boolean {
-  return (
-    inner.left >= outer.left &&
-    inner.right <= outer.right &&
-    inner.top >= outer.top &&
-    inner.bottom <= outer.bottom
-  );
+export function toPointBox({ x, y }: { x: number; y: number }): Box {
+  return { left: x, top: y, right: x, bottom: y };
 }

@@ -5,14 +5,14 @@ import { MAX_FILM_FLIGHT_COUNT, type FilmFlight, type FilmLengthSec } from "./fi
 import type { FilmSchedule, TimeSpan } from "./film-timeline";
 
 const TAKEOFF_SEC = 0.5;
-const PULL_BACK_SEC = 1.5;
+const PULL_BACK_SEC: Record<FilmLengthSec, number> = { 15: 1.7, 30: 2.1, 60: 2.4 };
 const OPENING_TITLE_END_SEC: Record<FilmLengthSec, number> = { 15: 2.8, 30: 3.4, 60: 4 };
-const CLOSING_SEC: Record<FilmLengthSec, number> = { 15: 2.8, 30: 3.8, 60: 4.5 };
+const CLOSING_SEC: Record<FilmLengthSec, number> = { 15: 3, 30: 4, 60: 5 };
 const MIN_FOLLOWED_LEG_SEC = 2;
 const MAX_ACCELERATION_SEC = 2.6;
 /** Two airports closer than this count as one stop, for example Heathrow and Gatwick. */
 const MIN_GAP_KM = 100;
-const GAP_WEIGHT = 0.45;
+const GAP_WEIGHT = 0.36;
 
 /** Time grows much more slowly than distance, so that a short hop stays visible beside a long haul. */
 function getTimeWeight(distanceKm: number): number {
@@ -53,7 +53,7 @@ export function scheduleFilm(
     legs,
     isWide: flyingSec / flights.length < MIN_FOLLOWED_LEG_SEC,
     openingTitle: { startSec: 0, endSec: OPENING_TITLE_END_SEC[lengthSec] },
-    pullBack: { startSec: landingSec, endSec: landingSec + PULL_BACK_SEC },
+    pullBack: { startSec: landingSec, endSec: landingSec + PULL_BACK_SEC[lengthSec] },
   };
 }
 

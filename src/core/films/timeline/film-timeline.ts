@@ -1,6 +1,6 @@
 import type { Vector3 } from "@/core/geo/vector";
 
-import type { FilmFlight, FilmOptions } from "./film-input";
+import type { FilmFlight, FilmLengthSec, FilmOptions } from "./film-input";
 import type { Box } from "./film-layout";
 
 /** Keyframes per second. Frames between two keyframes are interpolated. */
@@ -53,7 +53,7 @@ export interface FilmLeg extends ScheduledLeg {
 }
 
 export interface FilmSchedule {
-  lengthSec: number;
+  lengthSec: FilmLengthSec;
   legs: ScheduledLeg[];
   /** True when the legs are too short for the camera to follow each. */
   isWide: boolean;
@@ -78,15 +78,21 @@ export interface Keyframe extends CameraKeyframe {
   aircraftLengthPx: number;
 }
 
-/** `airport` is a large name at an arrival or departure; `code` marks the closing overview. */
-export type LabelKind = "airport" | "code" | "city" | "sea";
+/** `destination` names the last arrival, and `stop` any other airport's city. */
+export type LabelKind = "destination" | "stop" | "code" | "city" | "sea";
+
+export interface LabelAnchor {
+  /** Unit vector of the place. */
+  position: Vector3;
+  /** Moves the anchor by `velocity`, in Earth radii per second, through `position` at `referenceSec`. */
+  drift: { velocity: Vector3; referenceSec: number } | null;
+}
 
 export interface PlaceLabel extends TimeSpan {
   kind: LabelKind;
   text: string;
-  /** Unit vector of the place. */
-  position: Vector3;
-  /** The space reserved for the text, relative to the place's position on screen. */
+  anchor: LabelAnchor;
+  /** The space reserved for the text, relative to the anchor's position on screen. */
   box: Box;
 }
 

@@ -1,29 +1,38 @@
 import { normalizeVector, type Vector3 } from "@/core/geo/vector";
 
 import { buildCameraTrack } from "./camera-track";
-import { clamp, getSpanOpacity, mix, smoothstep } from "./easing";
+import { clamp, mix, smoothstep } from "./easing";
 import { MAX_CAMERA_ALTITUDE_KM } from "./film-camera";
 import { KEYFRAME_RATE, type FilmPlan, type Keyframe, type TimeSpan } from "./film-timeline";
 import { buildSunTrack } from "./sun-track";
+
+const WIDE_AIRCRAFT_LENGTH_PX = 190;
 
 function getAircraftLengthPx(
   { legs, isWide, pullBack }: FilmPlan,
   altitudeKm: number,
   timeSec: number,
 ): number {
-  if (isWide) return 150;
-  const isSingleCircuit = legs.length === 1 && legs[0].path.isCircuit;
+  if (isWide) return WIDE_AIRCRAFT_LENGTH_PX;
+  // A large aircraft would hide most of a short route.
+  const nearPx =
+    legs.length > 1
+      ? 340
+      : legs[0].path.isCircuit
+        ? 320
+        : mix(340, 450, smoothstep(200, 1800, legs[0].path.cruiseCameraAltitudeKm));
   const cruisePx = mix(
-    isSingleCircuit ? 290 : 400,
-    170,
-    smoothstep(3000, MAX_CAMERA_ALTITUDE_KM, altitudeKm),
+    nearPx,
+    WIDE_AIRCRAFT_LENGTH_PX,
+    smoothstep(4000, MAX_CAMERA_ALTITUDE_KM, altitudeKm),
   );
-  const airborne = getSpanOpacity(
-    { startSec: -1.5, endSec: pullBack.startSec + 0.6 },
-    timeSec,
-    3.4,
+  const takeOff = mix(0.82, 1, smoothstep(0, 3, timeSec));
+  const landing = mix(
+    1,
+    0.66,
+    smoothstep(pullBack.startSec - 2.6, pullBack.startSec + 0.4, timeSec),
   );
-  return cruisePx * mix(0.62, 1, airborne);
+  return cruisePx * takeOff * landing;
 }
 
 export function buildKeyframes(plan: FilmPlan, photoSpans: readonly TimeSpan[]): Keyframe[] {

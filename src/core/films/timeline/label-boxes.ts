@@ -12,7 +12,15 @@ export interface LabelMetrics {
 }
 
 export const LABEL_METRICS: Record<LabelKind, LabelMetrics> = {
-  airport: {
+  stop: {
+    fontSizePx: 48,
+    lineHeightPx: 54,
+    characterWidthPx: 25,
+    paddingX: 24,
+    paddingY: 10,
+    maxWidthPx: 480,
+  },
+  destination: {
     fontSizePx: 66,
     lineHeightPx: 72,
     characterWidthPx: 35,
@@ -37,8 +45,8 @@ export const LABEL_METRICS: Record<LabelKind, LabelMetrics> = {
     maxWidthPx: 440,
   },
   sea: {
-    fontSizePx: 46,
-    lineHeightPx: 56,
+    fontSizePx: 50,
+    lineHeightPx: 58,
     characterWidthPx: 29,
     paddingX: 8,
     paddingY: 4,
@@ -46,6 +54,16 @@ export const LABEL_METRICS: Record<LabelKind, LabelMetrics> = {
   },
 };
 
+const DIRECTIONS = [
+  [0, -1],
+  [1, 0],
+  [-1, 0],
+  [0, 1],
+  [0.7, -0.7],
+  [-0.7, -0.7],
+  [0.7, 0.7],
+  [-0.7, 0.7],
+];
 const MAX_SEA_LINE_LENGTH = 11;
 
 /** Breaks a long sea name at the space that gives the most even lines. */
@@ -59,8 +77,8 @@ export function getLabelLines(kind: LabelKind, text: string): string[] {
     .sort((a, b) => getLongestLength(a) - getLongestLength(b))[0];
 }
 
-/** Where the label may go relative to its place, best first. The farther ones clear the aircraft. */
-export function getLabelBoxes(kind: LabelKind, text: string): Box[] {
+/** Where the label may go relative to its place, best first: around it at each of `gapsPx`. */
+export function getLabelBoxes(kind: LabelKind, text: string, gapsPx: readonly number[]): Box[] {
   const { characterWidthPx, lineHeightPx, paddingX, paddingY, maxWidthPx } = LABEL_METRICS[kind];
   const lines = getLabelLines(kind, text);
   const textWidth = Math.max(...lines.map((line) => line.length)) * characterWidthPx;
@@ -69,22 +87,13 @@ export function getLabelBoxes(kind: LabelKind, text: string): Box[] {
   const centered = { left: -halfWidth, top: -halfHeight, right: halfWidth, bottom: halfHeight };
   if (kind === "sea") return [centered];
 
-  const above = (gapPx: number): Box => translateBox(centered, 0, -gapPx - halfHeight);
-  const below = (gapPx: number): Box => translateBox(centered, 0, gapPx + halfHeight);
-  const beside = (gapPx: number, y: number): Box[] => [
-    translateBox(centered, gapPx + halfWidth, y),
-    translateBox(centered, -gapPx - halfWidth, y),
-  ];
-  if (kind === "airport")
-    return [above(150), above(230), below(140), ...beside(150, 0), above(320)];
-  if (kind === "code") return [above(34), below(34), ...beside(30, 0), above(150), below(150)];
-  return [
-    ...beside(24, 0),
-    above(34),
-    below(34),
-    ...beside(130, -70),
-    ...beside(130, 70),
-    ...beside(215, 0),
-    above(230),
-  ];
+  return gapsPx.flatMap((gapPx) =>
+    DIRECTIONS.map(([x, y]) =>
+      translateBox(
+        centered,
+        x * gapPx + Math.sign(x) * halfWidth,
+        y * gapPx + Math.sign(y) * halfHeight,
+      ),
+    ),
+  );
 }

@@ -1,14 +1,16 @@
 import { getAirportCode, type Airport } from "@/core/airports/airport";
-import { getDistanceKm } from "@/core/geo/great-circle";
-import { toGeoPoint, toUnitVector, type Vector3 } from "@/core/geo/vector";
+import type { GeoPoint } from "@/core/geo/geo-point";
+import { getDistanceKm, getPathLengthKm } from "@/core/geo/great-circle";
+import { toGeoPoint, toUnitVector } from "@/core/geo/vector";
 import { findCitiesNearRoute } from "@/core/places/cities";
 import { findSeaAt, type Sea } from "@/core/places/seas";
 
+import { clamp } from "./easing";
 import { getProgressTimeSec } from "./film-schedule";
-import type { FilmLeg, FilmMotion, LabelKind, TimeSpan } from "./film-timeline";
-import { findClosestProgress, samplePath } from "./leg-path";
+import type { FilmLeg, FilmMotion, LabelAnchor, LabelKind, TimeSpan } from "./film-timeline";
+import { findClosestProgress } from "./leg-path";
 import { getLegRoute, hasKnownRoute } from "./leg-route";
-import { getSeaPositions } from "./sea-positions";
+import { getSeaAnchors } from "./sea-anchors";
 
 export const MAX_CITY_DISTANCE_KM = 50;
 
@@ -16,59 +18,78 @@ export const MAX_CITY_DISTANCE_KM = 50;
 export interface LabelRequest extends TimeSpan {
   kind: LabelKind;
   text: string;
-  /** Unit vectors at which the label may stand, best first. */
-  positions: Vector3[];
+  /** Where the label may stand, best first. */
+  anchors: LabelAnchor[];
+  /** The distances that it may keep from the anchor, best first. The larger ones clear the aircraft. */
+  gapsPx: number[];
 }
 
 const CITY_SEARCH_VERTEX_COUNT = 120;
 /** Simplifying the route moves it, so cities are taken from a slightly narrower corridor. */
 const TRACK_CORRIDOR_KM = 45;
-const MIN_CITY_INTERVAL_SEC = 0.8;
+const MIN_CITY_INTERVAL_SEC = 0.6;
 /** A city closer to an airport than this fraction of the camera's altitude would crowd its label. */
 const AIRPORT_CLEARANCE_PER_ALTITUDE = 0.06;
-const MIN_SEA_CROSSING_SEC = 0.25;
+const CITY_SPACING_PER_ALTITUDE = 0.09;
+const MIN_SEA_CROSSING_SEC = 0.15;
 
-function createAirportRequest(kind: LabelKind, airport: Airport, span: TimeSpan): LabelRequest {
-  const text = kind === "code" ? getAirportCode(airport) : airport.city;
-  return { kind, text, positions: [toUnitVector(airport)], ...span };
+function createPlaceRequest(
+  kind: LabelKind,
+  text: string,
+  place: GeoPoint,
+  span: TimeSpan,
+): LabelRequest {
+  const gapsPx = kind === "destination" ? [150, 240] : [32, 140, 240];
+  return { kind, text, anchors: [{ position: toUnitVector(place), drift: null }], gapsPx, ...span };
 }
 
-/** The first departure and the last arrival, then the other airports by their number of visits. */
+/** The first departure and the last arrival, then each time the airport farthest from those before. */
 function requestOverviewCodes({ legs, pullBack, lengthSec }: FilmMotion): LabelRequest[] {
-  const visits = legs.flatMap(({ flight }) => [flight.departureAirport, flight.arrivalAirport]);
-  const countVisits = (airport: Airport): number =>
-    visits.filter(({ id }) => id === airport.id).length;
-  const ranked = [
-    visits[0],
-    visits[visits.length - 1],
-    ...[...visits].sort((a, b) => countVisits(b) - countVisits(a)),
-  ];
+  let remaining = legs.flatMap(({ flight }) => [flight.departureAirport, flight.arrivalAirport]);
+  const ranked = [remaining[0], remaining[remaining.length - 1]];
+  const getSpacingKm = (airport: Airport): number =>
+    Math.min(...ranked.map((other) => getDistanceKm(airport, other)));
+  while ((remaining = remaining.filter((airport) => getSpacingKm(airport) > 0)).length > 0) {
+    const spacingsKm = remaining.map(getSpacingKm);
+    ranked.push(remaining[spacingsKm.indexOf(Math.max(...spacingsKm))]);
+  }
   const span = { startSec: pullBack.startSec + 0.9, endSec: lengthSec };
-  return [...new Map(ranked.map((airport) => [airport.id, airport])).values()].map((airport) =>
-    createAirportRequest("code", airport, span),
-  );
+  return ranked.map((airport) => ({
+    ...createPlaceRequest("code", getAirportCode(airport), airport, span),
+    gapsPx: [32],
+  }));
 }
 
-/** The final destination first. The opening title already names the first departure. */
+/** The final destination first. The opening title already names the city of the first departure. */
 function requestAirportNames({ legs, isWide }: FilmMotion): LabelRequest[] {
-  const requests = legs.flatMap(({ flight, startSec, endSec }, index) => {
-    const isLast = index === legs.length - 1;
-    const arrivalSpan = {
-      startSec: endSec - (isWide ? 0.7 : 1.9),
-      endSec: endSec + (isLast ? 0.8 : 1.2),
-    };
-    const arrival = createAirportRequest(
-      isWide && !isLast ? "city" : "airport",
-      flight.arrivalAirport,
-      arrivalSpan,
-    );
-    const previous = index > 0 ? legs[index - 1].flight.arrivalAirport : null;
-    if (previous?.city === flight.departureAirport.city) return [arrival];
-    const departureSpan = { startSec: Math.max(0.3, startSec - 0.6), endSec: startSec + 2 };
-    const departureKind = !previous ? "code" : isWide ? "city" : "airport";
-    return [createAirportRequest(departureKind, flight.departureAirport, departureSpan), arrival];
-  });
-  return [requests[requests.length - 1], ...requests.slice(0, -1)];
+  const leadSec = isWide ? 1.2 : 1.9;
+  const stopKind = isWide ? "city" : "stop";
+  const requests = legs.flatMap(
+    ({ flight: { departureAirport, arrivalAirport }, startSec, endSec }, index) => {
+      const isLast = index === legs.length - 1;
+      const arrival = createPlaceRequest(
+        isLast ? "destination" : stopKind,
+        arrivalAirport.city,
+        arrivalAirport,
+        {
+          startSec: endSec - leadSec,
+          endSec: endSec + (isLast ? 0.8 : 1.2),
+        },
+      );
+      if (index > 0 && legs[index - 1].flight.arrivalAirport.city === departureAirport.city)
+        return [arrival];
+      const span = { startSec: Math.max(0.3, startSec - 1), endSec: startSec + leadSec };
+      const departure =
+        index === 0
+          ? createPlaceRequest("code", getAirportCode(departureAirport), departureAirport, span)
+          : createPlaceRequest(stopKind, departureAirport.city, departureAirport, span);
+      return [departure, arrival];
+    },
+  );
+  const others = requests
+    .slice(0, -1)
+    .map((request) => (isWide ? { ...request, gapsPx: [84] } : request));
+  return [requests[requests.length - 1], ...others];
 }
 
 /** The largest cities along the leg that the aircraft passes at well separated times. */
@@ -78,7 +99,8 @@ function requestCities(leg: FilmLeg): LabelRequest[] {
   const corridorKm =
     flight.route.length > CITY_SEARCH_VERTEX_COUNT ? TRACK_CORRIDOR_KM : MAX_CITY_DISTANCE_KM;
   const clearanceKm = path.cruiseCameraAltitudeKm * AIRPORT_CLEARANCE_PER_ALTITUDE;
-  const cities = findCitiesNearRoute(getLegRoute(flight, CITY_SEARCH_VERTEX_COUNT), corridorKm)
+  const route = getLegRoute(flight, CITY_SEARCH_VERTEX_COUNT);
+  const cities = findCitiesNearRoute(route, corridorKm)
     .filter((city) =>
       [flight.departureAirport, flight.arrivalAirport].every(
         (airport) => city.name !== airport.city && getDistanceKm(city, airport) > clearanceKm,
@@ -87,22 +109,27 @@ function requestCities(leg: FilmLeg): LabelRequest[] {
     .sort((a, b) => b.population - a.population)
     .slice(0, 60);
 
-  const passTimes: number[] = [];
+  const altitudeProgress = path.cruiseCameraAltitudeKm / getPathLengthKm(route);
+  const passes: { progress: number; timeSec: number }[] = [];
   return cities.flatMap((city) => {
-    const position = toUnitVector(city);
-    const passSec = getProgressTimeSec(leg, findClosestProgress(path, position));
-    if (passTimes.some((otherSec) => Math.abs(otherSec - passSec) < MIN_CITY_INTERVAL_SEC))
-      return [];
-    passTimes.push(passSec);
-    return [
-      {
-        kind: "city",
-        text: city.name,
-        positions: [position],
-        startSec: passSec - 1.8,
-        endSec: passSec + 1.2,
-      },
-    ];
+    const progress = findClosestProgress(path, toUnitVector(city));
+    const timeSec = getProgressTimeSec(leg, progress);
+    const isCrowded = passes.some(
+      (pass) =>
+        Math.abs(pass.timeSec - timeSec) < MIN_CITY_INTERVAL_SEC ||
+        Math.abs(pass.progress - progress) < CITY_SPACING_PER_ALTITUDE * altitudeProgress,
+    );
+    if (isCrowded) return [];
+    passes.push({ progress, timeSec });
+    // A slow aircraft covers a city for seconds, so the label also gets the time before and after.
+    const [inViewSec, outOfViewSec] = [-0.5, 0.3].map((offset) =>
+      getProgressTimeSec(leg, progress + offset * altitudeProgress),
+    );
+    const span = {
+      startSec: clamp(inViewSec, timeSec - 5, timeSec - 2),
+      endSec: clamp(outOfViewSec, timeSec + 1.4, timeSec + 4),
+    };
+    return [createPlaceRequest("city", city.name, city, span)];
   });
 }
 
@@ -124,22 +151,11 @@ function requestSeas(leg: FilmLeg): LabelRequest[] {
       crossings.findIndex((other) => other.sea === sea) < index
     )
       return [];
-    const middle = (from + to) / 2;
-    const passSec = getProgressTimeSec(leg, middle);
-    const positions = getSeaPositions(
-      sea,
-      samplePath(leg.path, middle),
-      leg.path.cruiseCameraAltitudeKm,
-    );
-    const reachSec = Math.min(3, 1.6 + crossingSec / 6);
+    const passSec = getProgressTimeSec(leg, (from + to) / 2);
+    const reachSec = Math.min(2.6, 1.3 + crossingSec / 8);
+    const span = { startSec: passSec - reachSec, endSec: passSec + reachSec };
     return [
-      {
-        kind: "sea",
-        text: sea.name,
-        positions,
-        startSec: passSec - reachSec,
-        endSec: passSec + reachSec,
-      },
+      { kind: "sea", text: sea.name, anchors: getSeaAnchors(sea, leg, span), gapsPx: [], ...span },
     ];
   });
 }

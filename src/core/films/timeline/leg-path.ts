@@ -119,7 +119,7 @@ export function buildLegPath(leg: ScheduledLeg, legCount: number): LegPath {
   const paceFactor = clamp((12 / (leg.endSec - leg.startSec)) ** 0.15, 0.8, 1.25);
   const cruiseCameraAltitudeKm = Math.max(
     MIN_CRUISE_CAMERA_ALTITUDE_KM,
-    22 * extentKm ** 0.53 * paceFactor,
+    Math.min(22 * extentKm ** 0.53, 1.15 * extentKm + 40) * paceFactor,
   );
   const sampleCount = legCount > 5 ? 48 : 160;
   const smoothingFraction = Math.min(

@@ -7,7 +7,7 @@ import type { FilmFlight } from "./film-input";
 import { createSeries, findSeriesIndex, sampleSeries } from "./series";
 
 const MIN_ROUTE_KM = 1;
-const CIRCUIT_RADIUS_KM = 32;
+const CIRCUIT_RADIUS_KM = 110;
 const CIRCUIT_VERTEX_COUNT = 49;
 
 export function hasKnownRoute(flight: FilmFlight): boolean {

@@ -2,7 +2,7 @@ import { toUnitVector, type Vector3 } from "@/core/geo/vector";
 
 import { FILM_WIDTH_PX, type FilmFlight, type FilmLengthSec, type FilmPhoto } from "./film-input";
 import { COUNTERS_BOTTOM } from "./film-layout";
-import { getAircraftBox, type FilmScene } from "./film-scene";
+import type { FilmScene } from "./film-scene";
 import { getProgressTimeSec, scheduleFilm } from "./film-schedule";
 import {
   KEYFRAME_RATE,
@@ -13,14 +13,15 @@ import {
   type TimeSpan,
 } from "./film-timeline";
 import { findClosestProgress, getPathPosition } from "./leg-path";
+import { getAircraftBox } from "./scene-aircraft";
 import { createSeries, findSeriesIndex } from "./series";
 
-export const MAX_PHOTO_CARD_PX = 560;
+export const PHOTO_CARD_SIZE = { width: 690, height: 600 };
 
-const SLOT_SEC: Record<number, number> = { 15: 2.4, 30: 2.7, 60: 3 };
+const SLOT_SEC: Record<FilmLengthSec, number> = { 15: 2.4, 30: 2.7, 60: 3 };
 /** The destination's name has the screen to itself for this long before the pull-back. */
 const ARRIVAL_SEC = 1.7;
-const CARD_MARGIN_PX = 56;
+const CARD_MARGIN_PX = 48;
 const AIRCRAFT_MARGIN_PX = 24;
 
 export type TimedPhoto = Omit<PhotoSlot, "box">;
@@ -29,12 +30,12 @@ function getPhotoWindow({ openingTitle, pullBack }: FilmSchedule): TimeSpan {
   return { startSec: openingTitle.endSec, endSec: pullBack.startSec - ARRIVAL_SEC };
 }
 
-function countSlots({ startSec, endSec }: TimeSpan, lengthSec: number): number {
+function countSlots({ startSec, endSec }: TimeSpan, lengthSec: FilmLengthSec): number {
   return Math.floor((endSec - startSec) / SLOT_SEC[lengthSec]);
 }
 
 /** Limits each leg to the photos that can appear while it is flown. */
-function countLegSlots(leg: TimeSpan, lengthSec: number): number {
+function countLegSlots(leg: TimeSpan, lengthSec: FilmLengthSec): number {
   return Math.max(1, countSlots(leg, lengthSec));
 }
 
@@ -100,10 +101,15 @@ export function layOutPhoto(photo: TimedPhoto, scenes: readonly FilmScene[]): Ph
   const aircraftStates = scenes
     .slice(Math.floor(photo.startSec * KEYFRAME_RATE), Math.ceil(photo.endSec * KEYFRAME_RATE) + 1)
     .map((scene) => scene.aircraft);
-  const aircraftTop = Math.min(...aircraftStates.map((aircraft) => getAircraftBox(aircraft).top));
-  const top = COUNTERS_BOTTOM + 40;
-  const size = Math.min(MAX_PHOTO_CARD_PX, aircraftTop - AIRCRAFT_MARGIN_PX - top);
+  const aircraftTop = Math.min(
+    ...aircraftStates.map((aircraft) =>
+      aircraft.lengthPx > 0 ? getAircraftBox(aircraft).top : Infinity,
+    ),
+  );
+  const top = COUNTERS_BOTTOM + 16;
+  const height = Math.min(PHOTO_CARD_SIZE.height, aircraftTop - AIRCRAFT_MARGIN_PX - top);
+  const width = (height * PHOTO_CARD_SIZE.width) / PHOTO_CARD_SIZE.height;
   const isHeadingRight = aircraftStates[aircraftStates.length >> 1].forward[0] > 0;
-  const left = isHeadingRight ? CARD_MARGIN_PX : FILM_WIDTH_PX - CARD_MARGIN_PX - size;
-  return { ...photo, box: { left, top, right: left + size, bottom: top + size } };
+  const left = isHeadingRight ? CARD_MARGIN_PX : FILM_WIDTH_PX - CARD_MARGIN_PX - width;
+  return { ...photo, box: { left, top, right: left + width, bottom: top + height } };
 }

@@ -1,136 +1,115 @@
 import { projectPosition, type ScreenPoint } from "@/core/geo/camera";
-import type { Vector3 } from "@/core/geo/vector";
 
+import { doBoxesOverlap, toPointBox, type Box } from "./film-layout";
+import type { FilmScene } from "./film-scene";
 import {
-  CLOSING_FIGURES_TOP,
-  CLOSING_TITLE_BOTTOM,
-  COUNTERS_BOTTOM,
-  doBoxesOverlap,
-  isBoxInside,
-  OPENING_TITLE_BOTTOM,
-  SAFE_AREA,
-  translateBox,
-  type Box,
-} from "./film-layout";
-import { getAircraftBox, type FilmScene } from "./film-scene";
-import { KEYFRAME_RATE, type FilmMotion, type PhotoSlot, type PlaceLabel } from "./film-timeline";
+  KEYFRAME_RATE,
+  type FilmMotion,
+  type LabelAnchor,
+  type PhotoSlot,
+  type PlaceLabel,
+} from "./film-timeline";
 import { getLabelBoxes } from "./label-boxes";
+import { getScreenBox, projectAnchor } from "./label-geometry";
+import { createOccupancy, hasRoom, occupy, type Occupancy } from "./label-occupancy";
 import { requestLabels, type LabelRequest } from "./label-requests";
 
-export const MAX_LABEL_COUNT = 5;
 export const LABEL_FADE_SEC = 0.2;
 
 /** One second at full opacity, and both fades. */
 const MIN_KEYFRAME_SPAN = Math.round((1 + 2 * LABEL_FADE_SEC) * KEYFRAME_RATE);
-/** Also covers the movement between two keyframes. */
-const LABEL_MARGIN_PX = 18;
-/** A later option must stay on screen this many keyframes longer to win over an earlier one. */
-const PREFERENCE_KEYFRAME_COUNT = 3;
+/** The search ends at the first option that stays this long. */
+const SUFFICIENT_KEYFRAME_SPAN = 2 * KEYFRAME_RATE;
+/** A later option must stay this many keyframes longer to win over an earlier one. */
+const PREFERENCE_KEYFRAME_COUNT = 5;
+/** Keeps a sea's name below the horizon. */
+const MIN_SEA_LABEL_TOP = 630;
+const ROUTE_MARGIN_PX = 16;
+const ROUTE_POINTS_PER_LEG = 100;
 
-/** What is taken on screen at one keyframe. */
-interface Occupancy {
-  scene: FilmScene;
-  area: Box;
-  aircraftBox: Box | null;
-  boxes: Box[];
-  labelCount: number;
-}
-
-interface Placement {
-  position: Vector3;
+interface LabelOption {
+  anchor: LabelAnchor;
   box: Box;
-  startIndex: number;
-  endIndex: number;
 }
 
-function createOccupancy(
-  motion: FilmMotion,
-  scene: FilmScene,
-  photos: readonly PhotoSlot[],
-): Occupancy {
-  const { timeSec } = scene;
-  const isClosing = timeSec >= motion.pullBack.startSec + 0.5;
-  const isOpening = timeSec <= motion.openingTitle.endSec;
-  const headerBottom = isOpening
-    ? OPENING_TITLE_BOTTOM
-    : isClosing
-      ? CLOSING_TITLE_BOTTOM
-      : COUNTERS_BOTTOM;
-  const stepSec = 1 / KEYFRAME_RATE;
-  return {
-    scene,
-    area: {
-      ...SAFE_AREA,
-      top: headerBottom + LABEL_MARGIN_PX,
-      bottom: (isClosing ? CLOSING_FIGURES_TOP : SAFE_AREA.bottom) - LABEL_MARGIN_PX,
-    },
-    // In a wide film the aircraft darts about, and passes under the labels instead.
-    aircraftBox:
-      motion.isWide || scene.aircraft.lengthPx === 0 ? null : getAircraftBox(scene.aircraft),
-    boxes: photos
-      .filter((photo) => timeSec > photo.startSec - stepSec && timeSec < photo.endSec + stepSec)
-      .map((photo) => photo.box),
-    labelCount: 0,
-  };
+/** Indices into a list of occupancies, both inclusive. */
+interface Run {
+  start: number;
+  end: number;
 }
 
-/** Whether `box` lies across the line along which the aircraft flies. */
-function isOnCourse(box: Box, { aircraft: { center, forward } }: FilmScene): boolean {
-  const offsetX = (box.left + box.right) / 2 - center.x;
-  const offsetY = (box.top + box.bottom) / 2 - center.y;
-  const reach =
-    Math.abs(forward[1]) * (box.right - box.left) + Math.abs(forward[0]) * (box.bottom - box.top);
-  return Math.abs(offsetX * forward[1] + offsetY * forward[0]) < reach / 2;
+function listRouteBoxes({ legs }: FilmMotion, { projection, legIndex }: FilmScene): Box[] {
+  return legs.slice(0, legIndex + 2).flatMap(({ path: { trail } }) => {
+    const stride = Math.ceil(trail.length / ROUTE_POINTS_PER_LEG);
+    return trail
+      .filter((_, index) => index % stride === 0)
+      .map((vertex) => projectPosition(projection, vertex.position))
+      .filter((point) => point.isVisible)
+      .map(toPointBox);
+  });
 }
 
-function isFree(
+/** Every anchor with every box, those that leave the route uncovered in `scene` first. */
+function listOptions(motion: FilmMotion, request: LabelRequest, scene: FilmScene): LabelOption[] {
+  const routeBoxes = listRouteBoxes(motion, scene);
+  const boxes = getLabelBoxes(request.kind, request.text, request.gapsPx);
+  const clear: LabelOption[] = [];
+  const covering: LabelOption[] = [];
+  for (const anchor of request.anchors) {
+    const point = projectAnchor(anchor, scene);
+    for (const box of boxes) {
+      const screenBox = getScreenBox(box, point);
+      const isCovering = routeBoxes.some((routeBox) =>
+        doBoxesOverlap(screenBox, routeBox, ROUTE_MARGIN_PX),
+      );
+      (isCovering ? covering : clear).push({ anchor, box });
+    }
+  }
+  // A sea's name has no panel that would keep it legible over the trail.
+  return request.kind === "sea" ? clear : [...clear, ...covering];
+}
+
+function findLongestRun(
   request: LabelRequest,
   relativeBox: Box,
-  point: ScreenPoint,
-  occupancy: Occupancy,
-): boolean {
-  if (!point.isVisible || occupancy.labelCount >= MAX_LABEL_COUNT) return false;
-  const box = translateBox(relativeBox, point.x, point.y);
-  if (!isBoxInside(box, occupancy.area)) return false;
-  const { aircraftBox } = occupancy;
-  if (aircraftBox && doBoxesOverlap(box, aircraftBox)) return false;
-  if (aircraftBox && request.kind === "sea" && isOnCourse(box, occupancy.scene)) return false;
-  const pointBox = { left: point.x, top: point.y, right: point.x, bottom: point.y };
-  return !occupancy.boxes.some(
-    (other) => doBoxesOverlap(box, other, LABEL_MARGIN_PX) || doBoxesOverlap(pointBox, other),
-  );
+  points: readonly ScreenPoint[],
+  window: readonly Occupancy[],
+): Run {
+  let longest = { start: 0, end: 0 };
+  let start = 0;
+  for (let index = 0; index < window.length && window.length - start > MIN_KEYFRAME_SPAN; index++) {
+    const box = getScreenBox(relativeBox, points[index]);
+    const isMisplaced =
+      request.kind === "sea"
+        ? box.top < MIN_SEA_LABEL_TOP
+        : doBoxesOverlap(box, toPointBox(points[index]), 10);
+    if (isMisplaced || !hasRoom(window[index], box, points[index])) start = index + 1;
+    else if (index - start > longest.end - longest.start) longest = { start, end: index };
+  }
+  return longest;
 }
 
-/** The position and box with the longest run of keyframes at which the label has room. */
-function findPlacement(request: LabelRequest, occupancies: readonly Occupancy[]): Placement | null {
-  const firstIndex = Math.max(0, Math.ceil(request.startSec * KEYFRAME_RATE));
-  const window = occupancies.slice(firstIndex, Math.floor(request.endSec * KEYFRAME_RATE) + 1);
-  const boxes = getLabelBoxes(request.kind, request.text);
-  let best: Placement | null = null;
-  let requiredSpan = MIN_KEYFRAME_SPAN;
-  for (const position of request.positions) {
-    const points = window.map(({ scene }) => projectPosition(scene.projection, position));
-    for (const box of boxes) {
-      let runStart = 0;
-      let longest = { start: 0, end: 0 };
-      for (
-        let index = 0;
-        index < window.length && window.length - runStart > requiredSpan;
-        index++
-      ) {
-        if (!isFree(request, box, points[index], window[index])) runStart = index + 1;
-        else if (index - runStart > longest.end - longest.start)
-          longest = { start: runStart, end: index };
-      }
-      if (longest.end - longest.start < requiredSpan) continue;
-      best = {
-        position,
-        box,
-        startIndex: firstIndex + longest.start,
-        endIndex: firstIndex + longest.end,
-      };
-      requiredSpan = longest.end - longest.start + PREFERENCE_KEYFRAME_COUNT;
-    }
+function findPlacement(
+  motion: FilmMotion,
+  request: LabelRequest,
+  window: readonly Occupancy[],
+): (LabelOption & Run) | null {
+  if (window.length <= MIN_KEYFRAME_SPAN) return null;
+  const sufficientSpan = Math.min(window.length - 1, SUFFICIENT_KEYFRAME_SPAN);
+  const pointsByAnchor = new Map<LabelAnchor, ScreenPoint[]>();
+  let best: (LabelOption & Run) | null = null;
+  for (const option of listOptions(motion, request, window[window.length >> 1].scene)) {
+    const points =
+      pointsByAnchor.get(option.anchor) ??
+      window.map(({ scene }) => projectAnchor(option.anchor, scene));
+    pointsByAnchor.set(option.anchor, points);
+    const run = findLongestRun(request, option.box, points, window);
+    const requiredSpan: number = best
+      ? best.end - best.start + PREFERENCE_KEYFRAME_COUNT
+      : MIN_KEYFRAME_SPAN;
+    if (run.end - run.start < requiredSpan) continue;
+    best = { ...option, ...run };
+    if (run.end - run.start >= sufficientSpan) break;
   }
   return best;
 }
@@ -152,17 +131,26 @@ export function placeLabels(
       (label) =>
         label.text === text && label.startSec < request.endSec && request.startSec < label.endSec,
     );
-    const placement = isRepeat ? null : findPlacement(request, occupancies);
+    const firstIndex = Math.max(0, Math.ceil(request.startSec * KEYFRAME_RATE));
+    const window = occupancies.slice(firstIndex, Math.floor(request.endSec * KEYFRAME_RATE) + 1);
+    const placement = isRepeat ? null : findPlacement(motion, request, window);
     if (!placement) continue;
-    const { position, box, startIndex, endIndex } = placement;
-    for (const occupancy of occupancies.slice(startIndex, endIndex + 1)) {
-      const { x, y } = projectPosition(occupancy.scene.projection, position);
-      occupancy.boxes.push(translateBox(box, x, y), { left: x, top: y, right: x, bottom: y });
-      occupancy.labelCount++;
+
+    const { anchor, box, start, end } = placement;
+    for (const occupancy of window.slice(start, end + 1)) {
+      const point = projectAnchor(anchor, occupancy.scene);
+      occupy(occupancy, getScreenBox(box, point), point);
     }
+    const [startSec, endSec] = [window[start].scene.timeSec, window[end].scene.timeSec];
     // A label on the last frame stays, instead of fading out.
-    const endSec = endIndex / KEYFRAME_RATE + (endIndex === scenes.length - 1 ? 1 : 0);
-    labels.push({ kind, text, position, box, startSec: startIndex / KEYFRAME_RATE, endSec });
+    labels.push({
+      kind,
+      text,
+      anchor,
+      box,
+      startSec,
+      endSec: endSec < motion.lengthSec ? endSec : endSec + 1,
+    });
   }
   return labels;
 }

@@ -54,6 +54,18 @@ export function dilateSeries(values: readonly number[], radius: number): number[
   );
 }
 
+/** Raises values until neighbours differ by at most `maxSlope`. No value is lowered. */
+export function raiseToMaxSlope(values: readonly number[], maxSlope: number): number[] {
+  const raised = [...values];
+  for (let index = 1; index < raised.length; index++) {
+    raised[index] = Math.max(raised[index], raised[index - 1] - maxSlope);
+  }
+  for (let index = raised.length - 2; index >= 0; index--) {
+    raised[index] = Math.max(raised[index], raised[index + 1] - maxSlope);
+  }
+  return raised;
+}
+
 /** Linear interpolation at the fractional `index`. */
 export function sampleSeries(values: readonly number[], index: number): number {
   const lowIndex = clamp(Math.floor(index), 0, values.length - 2);
