@@ -170,3 +170,18 @@ test("the log of a refused push holds the reason but not the token", async ({
   expect(logLines.join()).toContain("BadDeviceToken");
   expect(logLines.join()).not.toContain(UPDATE_TOKEN);
 });
+
+test("a new start token is tried without waiting for the old one's backoff", async ({
+  api,
+  apns,
+  runCycleAt,
+}) => {
+  await postStartToken(api);
+  apns.refusal = { status: 400, reason: "BadDeviceToken" };
+  await runCycleAt("2025-03-02T09:25Z");
+  await postStartToken(api, { pushToken: "9".repeat(16) });
+
+  await runCycleAt("2025-03-02T09:26Z");
+
+  expect(listEvents(apns.pushes)).toEqual(["start 09:25", "start 09:26"]);
+});

@@ -113,3 +113,17 @@ test("an aircraft on the ground at its destination has landed", async ({ pollSta
     arrivalAt: "2025-03-02T18:20:00.000Z",
   });
 });
+
+test("a flight diverted to an unknown airport stays at its last position", async ({
+  pollStatus,
+  mocks,
+}) => {
+  mocks.provider.respond = () => ({ body: [createProviderRow({ status: "Diverted" })] });
+  await pollStatus("2025-03-02T15:00Z", [AIRCRAFT]);
+
+  expect(await pollStatus("2025-03-02T18:50Z", [])).toMatchObject({
+    lat: 57,
+    lon: -50,
+    source: "estimate",
+  });
+});

@@ -20,6 +20,7 @@ export async function startJobs(
     connectionString: databaseUrl,
     ...CONNECTION_TIMEOUTS,
     max: 2,
+    cronMonitorIntervalSeconds: 10,
     deleteAfterDays: 1,
   });
   boss.on("error", (error) => logger.warn({ err: error }, "Job queue failed"));

@@ -5,9 +5,10 @@ import type { Leg } from "../../schemas/lookup.ts";
 import { getAirportCode } from "../airports.ts";
 import { DAY_MS, formatDate, MINUTE_MS } from "../time.ts";
 import { describePosition } from "./describe-position.ts";
+import { isDestinationUnknown } from "./flight-status.ts";
 
 function getPositionText(leg: Leg, status: FollowStatus): string {
-  if (status.phase === "airborne") return describePosition(status);
+  if (status.phase === "airborne" || isDestinationUnknown(leg)) return describePosition(status);
   const airport = status.phase === "landed" ? leg.arrivalAirport : leg.departureAirport;
   return `in ${airport.city ?? airport.name}`;
 }

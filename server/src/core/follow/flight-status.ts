@@ -32,6 +32,11 @@ export function hasObservedLanding({ leg, lastPosition }: FlightState): boolean 
   );
 }
 
+/** `arrivalAirport` is then still the planned airport, where the flight will not land. */
+export function isDestinationUnknown(leg: Leg): boolean {
+  return leg.status === "diverted" && leg.scheduledArrivalAirport === null;
+}
+
 export function getFollowStartMs(leg: Leg): number {
   return Date.parse(leg.schedDep) - FOLLOW_MARGIN_MS;
 }
@@ -64,8 +69,15 @@ function isLive(position: LivePosition | null, nowMs: number): position is LiveP
 }
 
 /** Moves from the last known point toward the arrival airport by elapsed over total time. */
-function estimateAirbornePoint(state: FlightState, arrivalMs: number, nowMs: number): GeoPoint {
-  const { leg, lastPosition } = state;
+function estimatePoint(
+  { leg, lastPosition }: FlightState,
+  phase: FlightPhase,
+  arrivalMs: number,
+  nowMs: number,
+): GeoPoint {
+  if (phase === "scheduled" || phase === "cancelled") return leg.departureAirport;
+  if (lastPosition && isDestinationUnknown(leg)) return lastPosition;
+  if (phase === "landed") return leg.arrivalAirport;
   const departure = { ...leg.departureAirport, timeMs: getExpectedDepartureMs(leg) };
   const origin = lastPosition?.isOnGround === false ? lastPosition : departure;
   const fraction = (nowMs - origin.timeMs) / (arrivalMs - origin.timeMs);
@@ -78,15 +90,13 @@ function getPosition(
   arrivalMs: number,
   nowMs: number,
 ): Pick<FollowStatus, "lat" | "lon" | "source" | "at"> {
-  const { leg, lastPosition } = state;
+  const { lastPosition } = state;
   const isCurrent = phase !== "cancelled" && (phase !== "landed" || hasObservedLanding(state));
   if (isCurrent && isLive(lastPosition, nowMs)) {
     const { lat, lon, timeMs } = lastPosition;
     return { lat, lon, source: "live", at: formatInstant(timeMs) };
   }
-  const airport = phase === "landed" ? leg.arrivalAirport : leg.departureAirport;
-  const { lat, lon } =
-    phase === "airborne" ? estimateAirbornePoint(state, arrivalMs, nowMs) : airport;
+  const { lat, lon } = estimatePoint(state, phase, arrivalMs, nowMs);
   return { lat, lon, source: "estimate", at: formatInstant(nowMs) };
 }
 

@@ -20,15 +20,18 @@ function getTokenChanges(
   existingFollow: Follow | undefined,
   now: Date,
 ): FollowChanges {
-  if (tokenType === "start") return { startToken: pushToken };
+  const clearedBackoff = { failureCount: 0, retryAt: null };
+  if (tokenType === "start") {
+    if (existingFollow?.startToken === pushToken) return {};
+    return { ...clearedBackoff, startToken: pushToken };
+  }
   if (existingFollow?.activityStartedAt && existingFollow.updateToken === pushToken) return {};
   return {
+    ...clearedBackoff,
     updateToken: pushToken,
     activityStartedAt: now,
     pushedProps: null,
     pushedAt: null,
-    failureCount: 0,
-    retryAt: null,
   };
 }
 

@@ -14,7 +14,7 @@ import { getNextRefreshMs, refreshPositions, refreshSchedules } from "./refresh-
 
 /** Longer than any cycle. After a crash, another instance takes the legs over when it ends. */
 const LEASE_DURATION_MS = 5 * MINUTE_MS;
-/** Cycles begin about a minute apart, with up to 30 s of jitter. */
+/** Cycles begin about a minute apart, and a leg must be due again at the next one. */
 const MIN_CYCLE_INTERVAL_MS = 20 * SECOND_MS;
 /** Refreshes stop at this share of the daily budget. The rest is kept for lookups. */
 const REFRESH_BUDGET_FRACTION = 0.7;

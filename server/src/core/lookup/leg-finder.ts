@@ -1,4 +1,4 @@
-import { selectCachedLookup, upsertCachedLookup } from "../../db/queries/cache.ts";
+import { prepareCachedLookupSelect, upsertCachedLookup } from "../../db/queries/cache.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import type { Attribution } from "../../schemas/common.ts";
 import type { Leg } from "../../schemas/lookup.ts";
@@ -27,10 +27,11 @@ export function toPublicLeg({ aircraftHex: _hex, callsign: _callsign, ...leg }: 
 /** The finder stops calling the provider once the day's calls, by anyone, reach `dailyCallLimit`. */
 export function createLegFinder(dependencies: Dependencies, dailyCallLimit: number): LegFinder {
   const { database, getNow } = dependencies;
+  const selectCachedLookup = prepareCachedLookupSelect(database);
   const coalesce = createCoalescer<LookupResult>();
 
   async function loadLookup(query: FlightQuery): Promise<LookupResult> {
-    const cachedResult = await selectCachedLookup(database, query, new Date(getNow()));
+    const cachedResult = await selectCachedLookup(query, new Date(getNow()));
     if (cachedResult) return cachedResult;
 
     const { isPartial, ...result } = await fetchLookup(dependencies, query, dailyCallLimit);

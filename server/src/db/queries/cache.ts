@@ -1,4 +1,4 @@
-import { and, eq, gt, lte } from "drizzle-orm";
+import { and, eq, gt, lte, sql } from "drizzle-orm";
 
 import type { FlightQuery } from "../../core/lookup-id.ts";
 import type { LookupResult } from "../../core/types.ts";
@@ -6,22 +6,22 @@ import type { PathPoint } from "../../schemas/path.ts";
 import type { Database } from "../client.ts";
 import { cachedLookups, cachedPaths } from "../schema.ts";
 
-export async function selectCachedLookup(
+/** Builds the statement once: this is the server's most frequent query. */
+export function prepareCachedLookupSelect(
   database: Database,
-  query: FlightQuery,
-  now: Date,
-): Promise<LookupResult | undefined> {
-  const rows = await database
+): (query: FlightQuery, now: Date) => Promise<LookupResult | undefined> {
+  const statement = database
     .select({ result: cachedLookups.result })
     .from(cachedLookups)
     .where(
       and(
-        eq(cachedLookups.flightNumber, query.flightNumber),
-        eq(cachedLookups.date, query.date),
-        gt(cachedLookups.expiresAt, now),
+        eq(cachedLookups.flightNumber, sql.placeholder("flightNumber")),
+        eq(cachedLookups.date, sql.placeholder("date")),
+        gt(cachedLookups.expiresAt, sql.placeholder("now")),
       ),
-    );
-  return rows.at(0)?.result;
+    )
+    .prepare("select_cached_lookup");
+  return async (query, now) => (await statement.execute({ ...query, now })).at(0)?.result;
 }
 
 export async function upsertCachedLookup(
