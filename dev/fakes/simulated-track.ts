@@ -39,7 +39,7 @@ export function simulateFlight(flight: Airports, elapsedSec: number): Motion {
   const offsetKm = distanceKm * DETOUR_FRACTION * bow;
   const climbSec = Math.min(elapsedSec, durationSec - elapsedSec);
   return {
-    ...getDestinationPoint(onCourse, getBearingDeg(onCourse, to) - 90, offsetKm),
+    ...getDestinationPoint(onCourse, getBearingDeg(onCourse, to) + 90, offsetKm),
     altM: Math.min(CRUISE_ALTITUDE_M, climbSec * CLIMB_RATE_MPS),
     speedMps: CRUISE_SPEED_MPS,
   };

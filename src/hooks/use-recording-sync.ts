@@ -1,6 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useEffect, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { useEffect } from "react";
 
 import { reconcileRecording } from "@/core/recording/phone-recording";
 import { importWatchChunks } from "@/core/recording/watch-import";
@@ -8,6 +7,7 @@ import { SECOND_MS } from "@/core/time/durations";
 import { refreshLocalQueries } from "@/lib/query-client";
 import { showErrorToast } from "@/lib/toast";
 
+import { useIsInForeground } from "./use-is-in-foreground";
 import {
   refreshLocationAccess,
   refreshRecordingProgress,
@@ -15,15 +15,6 @@ import {
   useActiveRecording,
 } from "./use-recording";
 import { useServices } from "./use-services";
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener("change", listener);
-  return () => subscription.remove();
-}
-
-function useIsInForeground(): boolean {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== "background");
-}
 
 /** Keeps location updates and the screens in step with the recording in the database. */
 export function useRecordingSync(): void {

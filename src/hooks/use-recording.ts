@@ -1,7 +1,12 @@
 import { useQuery, type QueryClient } from "@tanstack/react-query";
 
 import type { RecordedPoint } from "@/core/recording/fix-filter";
-import { getLocationAccess, type LocationAccess } from "@/core/recording/location-access";
+import {
+  getLocationAccess,
+  isBlockingFixes,
+  type LocationAccess,
+  type LocationProblem,
+} from "@/core/recording/location-access";
 import { hasFailedWrite } from "@/core/recording/phone-recording";
 import {
   findActiveRecording,
@@ -10,10 +15,12 @@ import {
   listRecordings,
   type Recording,
 } from "@/core/recording/read-recordings";
-import { SECOND_MS } from "@/core/time/durations";
+import { HOUR_MS, SECOND_MS } from "@/core/time/durations";
 import type { WatchAvailability } from "@/services/watch-link";
 
+import { useIsInForeground } from "./use-is-in-foreground";
 import { useLocalQuery } from "./use-local-query";
+import { useNow } from "./use-now";
 import { useServices } from "./use-services";
 
 /** Prefixes the queries whose data the location task changes. */
@@ -32,6 +39,11 @@ export function refreshLocationAccess(queryClient: QueryClient): Promise<void> {
 
 export function refreshWatchAvailability(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [WATCH_AVAILABILITY_KEY] });
+}
+
+/** Ticks every second, except in the background, where a recording keeps iOS timers running. */
+export function useRecordingClock(): number {
+  return useNow(useIsInForeground() ? SECOND_MS : HOUR_MS);
 }
 
 export function useActiveRecording(): Recording | null {
@@ -67,6 +79,12 @@ export function useLocationAccess(hasAsked: boolean): LocationAccess | undefined
     throwOnError: true,
     gcTime: 0,
   }).data;
+}
+
+/** What keeps a running recording from receiving fixes, if anything. */
+export function useBlockingProblem(): LocationProblem | null {
+  const access = useLocationAccess(true);
+  return access && isBlockingFixes(access) ? access : null;
 }
 
 export function useWatchAvailability(): WatchAvailability {

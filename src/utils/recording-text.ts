@@ -21,10 +21,11 @@ export function formatElapsedTime({ startedAt }: Recording, now: number): string
   return Duration.fromMillis(elapsedMs, { locale: "en-US" }).toFormat("h:mm:ss");
 }
 
-/** "8h 50m", for a recording that has ended. */
+/** "8h 50m", or "6 min", which cannot be mistaken for the metres beside it. */
 export function formatRecordingDuration({ startedAt, endedAt }: Recording): string {
   const durationMs = Date.parse(endedAt ?? startedAt) - Date.parse(startedAt);
-  return formatDuration(Math.max(1, durationMs / MINUTE_MS));
+  const minuteCount = Math.max(1, Math.round(durationMs / MINUTE_MS));
+  return minuteCount < 60 ? t`${minuteCount} min` : formatDuration(minuteCount);
 }
 
 /** "882 km/h" or "548 mph". */

@@ -92,7 +92,7 @@ export const emptyRecording: Scenario = async (app, capture) => {
   await app.answerDialog("Stop");
   await capture("recording-no-path");
   await app.pressButton("Done");
-  await app.page.getByText("uses its longest recording").scrollIntoViewIfNeeded();
+  await app.page.getByText(/^Only .* was recorded/).scrollIntoViewIfNeeded();
   await capture("recording-list-short-track", { isMain: true });
   await app.pressButton(/^Delete recording/);
   await capture("recording-delete-question");

@@ -11,24 +11,26 @@ import { Icon } from "@/components/ui/icon";
 import { PressableArea } from "@/components/ui/pressable-area";
 import { Text } from "@/components/ui/text";
 import { getAirportCode } from "@/core/airports/airport";
-import { isBlockingFixes } from "@/core/recording/location-access";
 import type { Recording } from "@/core/recording/read-recordings";
-import { SECOND_MS } from "@/core/time/durations";
 import { useFlight } from "@/hooks/use-flights";
-import { useNow } from "@/hooks/use-now";
-import { useActiveRecording, useHasFailedWrite, useLocationAccess } from "@/hooks/use-recording";
+import {
+  useActiveRecording,
+  useHasFailedWrite,
+  useBlockingProblem,
+  useRecordingClock,
+} from "@/hooks/use-recording";
 import { formatElapsedTime } from "@/utils/recording-text";
 
 function Banner({ recording, onPress }: { recording: Recording; onPress: () => void }): ReactNode {
   const { t } = useLingui();
   const { bottom } = useSafeAreaInsets();
-  const now = useNow(SECOND_MS);
+  const now = useRecordingClock();
   const flight = useFlight(recording.flightId);
-  const access = useLocationAccess(true);
+  const problem = useBlockingProblem();
   const hasFailedWrite = useHasFailedWrite(recording.id);
   if (!flight) return null;
 
-  const isInterrupted = hasFailedWrite || (access !== undefined && isBlockingFixes(access));
+  const isInterrupted = hasFailedWrite || problem !== null;
   const from = getAirportCode(flight.departureAirport);
   const to = getAirportCode(flight.arrivalAirport);
   const title = isInterrupted ? t`Recording interrupted` : t`Recording ${from} to ${to}`;

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 
 import { RouteGlobe } from "@/components/flights/route-globe";
 import type { Flight } from "@/core/flights/flight";
-import { buildTrackedRoute } from "@/core/flights/route";
+import { buildGreatCircleRoute, buildTrackedRoute } from "@/core/flights/route";
+import type { RouteVertex } from "@/core/geo/geo-point";
 import { getBearingDeg } from "@/core/geo/great-circle";
 import type { RecordedPoint } from "@/core/recording/fix-filter";
 import type { Recording } from "@/core/recording/read-recordings";
@@ -16,6 +17,14 @@ function getAircraftMarker(track: readonly RecordedPoint[], flight: Flight): Air
   return { lat, lon, headingDeg: getBearingDeg(from, to) };
 }
 
+/** The track so far, with the way still to go dashed. */
+function buildGrowingRoute(track: readonly RecordedPoint[], flight: Flight): RouteVertex[] {
+  const { departureAirport, arrivalAirport } = flight;
+  if (track.length > 0) return buildTrackedRoute(track, departureAirport, arrivalAirport);
+  const [departure, arrival] = buildGreatCircleRoute(departureAirport, arrivalAirport);
+  return [departure, { ...arrival, isBridged: true }];
+}
+
 interface RecordingGlobeProps {
   flight: Flight;
   /** The running recording of `flight`. */
@@ -23,20 +32,17 @@ interface RecordingGlobeProps {
   insetTop: number;
 }
 
-/** The growing track with the way still to go dashed, or the flight's route while there is none. */
+/** The growing track, or the flight's route while nothing is being recorded. */
 export function RecordingGlobe({ flight, recording, insetTop }: RecordingGlobeProps): ReactNode {
   const { departureAirport, arrivalAirport } = flight;
   const route = useFlightRoute(flight);
   const track = useTrackPreview(recording);
-  const hasTrack = track.length > 0;
   return (
     <RouteGlobe
       departureAirport={departureAirport}
       arrivalAirport={arrivalAirport}
-      vertices={
-        hasTrack ? buildTrackedRoute(track, departureAirport, arrivalAirport) : route.vertices
-      }
-      aircraft={hasTrack ? getAircraftMarker(track, flight) : null}
+      vertices={recording ? buildGrowingRoute(track, flight) : route.vertices}
+      aircraft={track.length > 0 ? getAircraftMarker(track, flight) : null}
       insetTop={insetTop}
       isInteractive
       className="flex-1"

@@ -4,31 +4,28 @@ import IconPlane from "@tabler/icons-react-native/IconPlane";
 import IconPlayerRecordFilled from "@tabler/icons-react-native/IconPlayerRecordFilled";
 import IconShieldLock from "@tabler/icons-react-native/IconShieldLock";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
-import { Text } from "@/components/ui/text";
 import type { LocationAccess } from "@/core/recording/location-access";
 
 import { LocationProblemNotice, OpenSettingsButton } from "./location-problem-notice";
+import { RecordingHeading } from "./recording-heading";
 
 /** Explains recording and the location access that it needs, or what is wrong with that access. */
 export function RecordingIntro({ access }: { access: LocationAccess | undefined }): ReactNode {
   const { t } = useLingui();
   return (
     <>
-      <View className="gap-1">
-        <Text variant="display" role="heading" className="text-[30px] leading-[36px]">
-          {t`Record your path`}
-        </Text>
-        {access === "askable" && (
-          <Text className="text-muted">
-            {t`Your phone will ask twice: for your precise location, then to keep using it while it’s locked.`}
-          </Text>
-        )}
-      </View>
+      <RecordingHeading
+        title={t`Record your path`}
+        message={
+          access === "askable"
+            ? t`Your phone will ask twice: for your precise location, then to keep using it while it’s locked.`
+            : undefined
+        }
+      />
       {access && access !== "askable" && access !== "granted" && (
         <LocationProblemNotice problem={access} />
       )}

@@ -7,11 +7,9 @@ import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import type { Flight } from "@/core/flights/flight";
 import { getGpsStatus } from "@/core/recording/gps-status";
-import { isBlockingFixes } from "@/core/recording/location-access";
+import type { LocationProblem } from "@/core/recording/location-access";
 import type { Recording } from "@/core/recording/read-recordings";
-import { SECOND_MS } from "@/core/time/durations";
-import { useNow } from "@/hooks/use-now";
-import { useHasFailedWrite, useLocationAccess } from "@/hooks/use-recording";
+import { useHasFailedWrite, useBlockingProblem, useRecordingClock } from "@/hooks/use-recording";
 import { useUnits } from "@/hooks/use-settings";
 import { getErrorCodeMessage } from "@/lib/error-messages";
 import { formatCityPair } from "@/utils/flight-text";
@@ -19,20 +17,25 @@ import { formatInteger, formatShortLength } from "@/utils/format";
 import { formatElapsedTime, formatSpeed } from "@/utils/recording-text";
 
 import { FigureGrid } from "./figure-grid";
-import { GpsStateBadge } from "./gps-state-badge";
+import { GpsStateLabel } from "./gps-state-label";
 import { LocationProblemNotice, OpenSettingsButton } from "./location-problem-notice";
 import { WatchStatusRow } from "./watch-status-row";
 
 const NO_VALUE = "–";
 
+interface ProblemNoticeProps {
+  recordingId: string;
+  problem: LocationProblem | null;
+  needsSignalHint: boolean;
+}
+
 /** The most pressing reason why no points are being added, if there is one. */
-function ProblemNotice(props: { recordingId: string; needsSignalHint: boolean }): ReactNode {
+function ProblemNotice({ recordingId, problem, needsSignalHint }: ProblemNoticeProps): ReactNode {
   const { t } = useLingui();
-  const access = useLocationAccess(true);
-  const hasFailedWrite = useHasFailedWrite(props.recordingId);
-  if (access && isBlockingFixes(access)) {
+  const hasFailedWrite = useHasFailedWrite(recordingId);
+  if (problem) {
     return (
-      <LocationProblemNotice problem={access}>
+      <LocationProblemNotice problem={problem}>
         <OpenSettingsButton variant="secondary" />
       </LocationProblemNotice>
     );
@@ -41,7 +44,7 @@ function ProblemNotice(props: { recordingId: string; needsSignalHint: boolean })
     const title = t`Check your phone’s free space`;
     return <Notice isError title={title} message={getErrorCodeMessage("recording_write_failed")} />;
   }
-  if (!props.needsSignalHint) return null;
+  if (!needsSignalHint) return null;
   return (
     <Notice
       icon={IconWindow}
@@ -59,7 +62,8 @@ interface RecordingProgressProps {
 export function RecordingProgress({ flight, recording }: RecordingProgressProps): ReactNode {
   const { t } = useLingui();
   const units = useUnits();
-  const now = useNow(SECOND_MS);
+  const now = useRecordingClock();
+  const problem = useBlockingProblem();
   const { state, currentFix, needsSignalHint } = getGpsStatus(recording, now);
   const elapsedTime = formatElapsedTime(recording, now);
   const accuracyM = recording.lastFix?.accuracyM ?? null;
@@ -73,10 +77,10 @@ export function RecordingProgress({ flight, recording }: RecordingProgressProps)
           <View className="flex-row items-center gap-2">
             <View className="size-2.5 rounded-full bg-destructive" />
             <Text variant="overline" role="heading" className="text-destructive">
-              {t`Recording`}
+              {problem ? t`Interrupted` : t`Recording`}
             </Text>
           </View>
-          <GpsStateBadge state={state} />
+          {!problem && <GpsStateLabel state={state} />}
         </View>
         <Text
           role="timer"
@@ -91,7 +95,11 @@ export function RecordingProgress({ flight, recording }: RecordingProgressProps)
           {formatCityPair(flight)}
         </Text>
       </View>
-      <ProblemNotice recordingId={recording.id} needsSignalHint={needsSignalHint} />
+      <ProblemNotice
+        recordingId={recording.id}
+        problem={problem}
+        needsSignalHint={needsSignalHint}
+      />
       <FigureGrid
         figures={[
           { label: t`Points`, value: formatInteger(recording.pointCount) },

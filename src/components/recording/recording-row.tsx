@@ -4,7 +4,6 @@ import IconDeviceWatch from "@tabler/icons-react-native/IconDeviceWatch";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
 import type { ReactNode } from "react";
 
-import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { PressableArea } from "@/components/ui/pressable-area";
 import { Row } from "@/components/ui/row";
@@ -25,12 +24,10 @@ interface RecordingRowProps {
   timeZone: string;
   /** Its points fill the gaps of a phone recording. */
   isMerged: boolean;
-  /** Marks the one of several recordings that is the flight's route. */
-  isInUse: boolean;
 }
 
 export function RecordingRow(props: RecordingRowProps): ReactNode {
-  const { recording, timeZone, isMerged, isInUse } = props;
+  const { recording, timeZone, isMerged } = props;
   const { t } = useLingui();
   const units = useUnits();
   const uses24HourClock = useUses24HourClock();
@@ -52,18 +49,15 @@ export function RecordingRow(props: RecordingRowProps): ReactNode {
       label={describeRecording()}
       detail={`${start} · ${formatPointCount(recording.pointCount)}`}
       trailing={
-        <>
-          {isInUse && <Badge label={t`In use`} color="primary" />}
-          <PressableArea
-            aria-label={
-              isWatch ? t`Delete watch recording of ${start}` : t`Delete recording of ${start}`
-            }
-            className="-mr-3 size-11 items-center justify-center"
-            onPress={() => deleteRecording.run(recording)}
-          >
-            <Icon icon={IconTrash} color="muted" />
-          </PressableArea>
-        </>
+        <PressableArea
+          aria-label={
+            isWatch ? t`Delete watch recording of ${start}` : t`Delete recording of ${start}`
+          }
+          className="-mr-3 size-11 items-center justify-center"
+          onPress={() => deleteRecording.run(recording)}
+        >
+          <Icon icon={IconTrash} color="muted" />
+        </PressableArea>
       }
     />
   );

@@ -4,11 +4,11 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
-import { Notice } from "@/components/ui/notice";
 import type { Flight } from "@/core/flights/flight";
 import { useActiveRecording, useLocationAccess, useRecordings } from "@/hooks/use-recording";
 import { useStartRecording, useStopRecording } from "@/hooks/use-recording-actions";
 
+import { RecordingHeading } from "./recording-heading";
 import { RecordingIntro, StartButton } from "./recording-intro";
 import { RecordingLayout } from "./recording-layout";
 import { RecordingProgress } from "./recording-progress";
@@ -52,7 +52,10 @@ export function RecordingScreen({ flight }: { flight: Flight }): ReactNode {
 
   if (recording) {
     return (
-      <RecordingLayout flight={flight} footer={<SummaryButtons flightId={flight.id} />}>
+      <RecordingLayout
+        flight={flight}
+        footer={<SummaryButtons recording={recording} onRetry={() => setShownId(null)} />}
+      >
         <RecordingSummary flight={flight} recording={recording} />
       </RecordingLayout>
     );
@@ -67,9 +70,9 @@ export function RecordingScreen({ flight }: { flight: Flight }): ReactNode {
     );
     return (
       <RecordingLayout flight={flight} footer={openButton}>
-        <Notice
-          title={t`Another flight is being recorded`}
-          message={t`Overwing records one flight at a time. Stop that recording to start this one.`}
+        <RecordingHeading
+          title={t`Already recording`}
+          message={t`Another flight is being recorded. Stop that recording to start this one.`}
         />
       </RecordingLayout>
     );

@@ -3,22 +3,21 @@ import { useLingui } from "@lingui/react/macro";
 import IconMovie from "@tabler/icons-react-native/IconMovie";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { Text } from "@/components/ui/text";
 import type { Flight } from "@/core/flights/flight";
 import type { Recording } from "@/core/recording/read-recordings";
 import { useUnits } from "@/hooks/use-settings";
 import { formatRecordingDuration, formatTrackLength } from "@/utils/recording-text";
 
 import { FigureGrid } from "./figure-grid";
+import { RecordingHeading } from "./recording-heading";
 import { ShortTrackNotice } from "./short-track-notice";
 
 const STOP_MESSAGES = {
   user: msg`Your path is stored on this phone.`,
-  landing: msg`You’ve landed, so the recording stopped by itself.`,
-  timeLimit: msg`The recording stopped by itself after 24 hours.`,
+  landing: msg`It stopped by itself after you landed.`,
+  timeLimit: msg`It stopped by itself after 24 hours.`,
 } as const;
 
 interface RecordingSummaryProps {
@@ -29,46 +28,51 @@ interface RecordingSummaryProps {
 export function RecordingSummary({ flight, recording }: RecordingSummaryProps): ReactNode {
   const { t } = useLingui();
   const units = useUnits();
-  const hasTrack = recording.state === "stopped";
+  if (recording.state === "failed") {
+    return (
+      <RecordingHeading
+        title={t`No path recorded`}
+        message={t`Your phone didn’t get a GPS signal for long enough. Next time, hold it near a window until the points start counting.`}
+      />
+    );
+  }
   return (
     <>
-      <View className="gap-1">
-        <Text variant="display" role="heading" className="text-[30px] leading-[36px]">
-          {hasTrack ? t`Recording saved` : t`No path recorded`}
-        </Text>
-        <Text className="text-muted">
-          {hasTrack
-            ? t(STOP_MESSAGES[recording.stopReason ?? "user"])
-            : t`Your phone didn’t get a GPS signal for long enough. Next time, hold it near a window until the points start counting.`}
-        </Text>
-      </View>
-      {hasTrack && (
-        <FigureGrid
-          figures={[
-            { label: t`Distance recorded`, value: formatTrackLength(recording.lengthKm, units) },
-            { label: t`Time recorded`, value: formatRecordingDuration(recording) },
-          ]}
-        />
-      )}
+      <RecordingHeading
+        title={t`Recording saved`}
+        message={t(STOP_MESSAGES[recording.stopReason ?? "user"])}
+      />
+      <FigureGrid
+        figures={[
+          { label: t`Distance recorded`, value: formatTrackLength(recording.lengthKm, units) },
+          { label: t`Time recorded`, value: formatRecordingDuration(recording) },
+        ]}
+      />
       <ShortTrackNotice flight={flight} />
     </>
   );
 }
 
-export function SummaryButtons({ flightId }: { flightId: string }): ReactNode {
+interface SummaryButtonsProps {
+  recording: Recording;
+  onRetry: () => void;
+}
+
+export function SummaryButtons({ recording, onRetry }: SummaryButtonsProps): ReactNode {
   const { t } = useLingui();
+  const { flightId, state } = recording;
   return (
     <>
-      <Button
-        label={t`Make Film`}
-        icon={IconMovie}
-        onPress={() => router.replace(`/films/new?flightIds=${flightId}`)}
-      />
-      <Button
-        label={t`Done`}
-        variant="plain"
-        onPress={() => router.dismissTo(`/flights/${flightId}`)}
-      />
+      {state === "failed" ? (
+        <Button label={t`Record again`} onPress={onRetry} />
+      ) : (
+        <Button
+          label={t`Make Film`}
+          icon={IconMovie}
+          onPress={() => router.replace(`/films/new?flightIds=${flightId}`)}
+        />
+      )}
+      <Button label={t`Done`} variant="plain" onPress={router.back} />
     </>
   );
 }

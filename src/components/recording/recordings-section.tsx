@@ -38,15 +38,13 @@ export function RecordingsSection({ flight }: { flight: Flight }): ReactNode {
   const recordings = useRecordings(flight.id).filter(
     ({ device, state }) => device === "watch" || state !== "recording",
   );
-  const tracks = groupRecordings(recordings)
-    .map(({ recording }) => recording)
-    .sort((a, b) => b.lengthKm - a.lengthKm);
-  const hasChoice = tracks.length > 1 && flight.routeSource === "gps";
+  const tracks = groupRecordings(recordings).map(({ recording }) => recording);
+  const hasSeveralTracks = tracks.filter(({ lengthKm }) => lengthKm > 0).length > 1;
 
   return (
     <Section
       title={t`GPS recordings`}
-      footer={hasChoice ? t`The flight uses its longest recording.` : undefined}
+      footer={hasSeveralTracks ? t`The flight uses its longest recording.` : undefined}
     >
       <RowGroup>
         {recordings.map((recording) => (
@@ -55,7 +53,6 @@ export function RecordingsSection({ flight }: { flight: Flight }): ReactNode {
             recording={recording}
             timeZone={flight.departureAirport.tz}
             isMerged={!tracks.includes(recording)}
-            isInUse={hasChoice && recording === tracks[0]}
           />
         ))}
         <StartRow flightId={flight.id} />
