@@ -168,7 +168,7 @@ export function FlightActivityLayout(
       <Text modifiers={getFigureStyle(14, foreground)}>{props.arrivalCode}</Text>
     </HStack>
   );
-  const backgroundTint = activityBackgroundTint("#0a0e17");
+  const backgroundTint = activityBackgroundTint("#10141d");
 
   return {
     banner: (

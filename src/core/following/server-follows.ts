@@ -6,7 +6,7 @@ import type { StatusEvent } from "@/services/push-channel";
 import type { Services } from "@/services/services";
 
 import type { FollowView } from "./follow-view";
-import { listEnabledFollows, saveFollowStatus } from "./follows";
+import { findFollowView, listEnabledFollows, saveFollowStatus } from "./follows";
 import { defineStoredList } from "./stored-list";
 import { storedActivities } from "./sync-activities";
 
@@ -52,8 +52,9 @@ async function postToken(services: ServerServices, request: FollowRequest): Prom
   const { database, secureStore, apiClient } = services;
   const { flightId, lookupId, tokenType, pushToken } = request;
   // Read again, because the user may have stopped or edited the flight during an earlier request.
-  const view = listServerFollows(services).find(({ flight }) => flight.id === flightId);
-  if (view?.flight.lookupId !== lookupId || view.follow.serverFollow?.refusal) return;
+  const view = findFollowView(services, flightId);
+  if (!view?.isEnabled || view.flight.lookupId !== lookupId) return;
+  if (view.follow.serverFollow?.refusal) return;
 
   // Stored first, because a request that times out may still have created the follow.
   const flightIds = await storedFlightIds.read(secureStore);
