@@ -35,7 +35,11 @@ const baseConfig: ExpoConfig = {
       monochromeImage: "./assets/icons/adaptive-monochrome.png",
       backgroundColor: BACKGROUND_COLOR,
     },
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    // Libraries declare these. Photos come through the system picker, which needs no permission.
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
+    ],
   },
   plugins: [
     "expo-router",
