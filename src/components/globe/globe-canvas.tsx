@@ -97,7 +97,6 @@ export function GlobeCanvas({
     () => ({
       earth,
       layout,
-      insetTop,
       pixelRatio: PixelRatio.get(),
       lines: geometry.lines ?? [],
       dots: geometry.lines && markers.length === 0 && !aircraft ? geometry.endpoints : [],
@@ -106,7 +105,7 @@ export function GlobeCanvas({
       aircraft,
       sunTime: sunTime ?? null,
     }),
-    [aircraft, earth, geometry, insetTop, labelFont, layout, markers, sunTime],
+    [aircraft, earth, geometry, labelFont, layout, markers, sunTime],
   );
   const scene = useSharedValue<GlobeScene | null>(null);
   const opacity = useSharedValue(0);

@@ -1,7 +1,13 @@
 import { createProjection, projectPosition, type GlobeCamera, type Viewport } from "./camera";
 import { getEnclosingCenter } from "./camera-fit";
 import type { GeoPoint } from "./geo-point";
-import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE } from "./great-circle";
+import {
+  EARTH_RADIUS_KM,
+  getBearingDeg,
+  getDestinationPoint,
+  getDistanceKm,
+  RADIANS_PER_DEGREE,
+} from "./great-circle";
 import { toUnitVector } from "./vector";
 
 /** The state of a screen's globe. North is always up, and the tilt follows from `zoom`. */
@@ -24,10 +30,18 @@ const MAX_RANGE_KM = (1 / Math.sin(FAR_HORIZON_ANGLE) - 1) * EARTH_RADIUS_KM;
 
 const GLOBE_MARGIN = 14;
 /** The header's buttons are in its corners, so the globe's top may reach this far into it. */
-const HEADER_OVERLAP = 24;
+const HEADER_OVERLAP = 12;
 /** Room for a marker's label. */
 const ROUTE_MARGIN = 46;
-const ZOOM_STEP_COUNT = 100;
+const ZOOM_STEP = 0.01;
+/** Leaves enough surroundings to recognise a place. A pinch can go closer. */
+const MAX_FITTING_ZOOM = 0.94;
+/** The target moves toward the equator by this fraction of the points' radius. */
+const BOW_FRACTION = 0.42;
+/** Points within this radius are too close together to show the Earth's curve. */
+const BOW_START_KM = 500;
+/** Beyond this radius the move would push the ends of a route over the limb. */
+const BOW_END_KM = 7000;
 
 export function getOrbitLayout(viewport: Viewport, insetTop: number): OrbitLayout {
   const top = Math.max(GLOBE_MARGIN, insetTop - HEADER_OVERLAP);
@@ -63,14 +77,33 @@ export function getDegreesPerUnit(orbit: Orbit, layout: OrbitLayout): number {
   return camera.rangeKm / EARTH_RADIUS_KM / focalLength / RADIANS_PER_DEGREE;
 }
 
+/** A great circle through the middle of the view looks straight. Seen from the side, it is an arc. */
+function getBowedTarget(points: readonly GeoPoint[]): GeoPoint {
+  const center = getEnclosingCenter(points);
+  const farthest = points.reduce((a, b) =>
+    getDistanceKm(center, a) < getDistanceKm(center, b) ? b : a,
+  );
+  const radiusKm = getDistanceKm(center, farthest);
+  if (radiusKm < BOW_START_KM || radiusKm > BOW_END_KM) return center;
+  const sideBearingDeg = getBearingDeg(center, farthest) + 90;
+  const [left, right] = [sideBearingDeg, sideBearingDeg + 180].map((bearingDeg) =>
+    getDestinationPoint(
+      center,
+      bearingDeg,
+      Math.min(radiusKm, BOW_END_KM - radiusKm / 2) * BOW_FRACTION,
+    ),
+  );
+  return Math.abs(left.lat) < Math.abs(right.lat) ? left : right;
+}
+
 /** The closest orbit that shows all `points` with room for labels. `points` must not be empty. */
 export function getFittingOrbit(points: readonly GeoPoint[], layout: OrbitLayout): Orbit {
-  const center = getEnclosingCenter(points);
+  const center = getBowedTarget(points);
   const positions = points.map(toUnitVector);
   const margin = Math.min(ROUTE_MARGIN, layout.radius / 2);
 
-  for (let step = ZOOM_STEP_COUNT; step > 0; step--) {
-    const orbit = { ...center, zoom: step / ZOOM_STEP_COUNT };
+  for (let zoom = MAX_FITTING_ZOOM; zoom > 0; zoom -= ZOOM_STEP) {
+    const orbit = { ...center, zoom };
     const projection = createProjection(getOrbitCamera(orbit, layout), layout);
     const isFitting = positions.every((position) => {
       const { x, y, isVisible } = projectPosition(projection, position);

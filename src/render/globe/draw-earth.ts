@@ -29,8 +29,8 @@ export interface EarthView {
 }
 
 /** In Earth radii. The glow is drawn thicker than the real air, and thinner from low altitudes. */
-const MAX_ATMOSPHERE_HEIGHT = 0.085;
-const ATMOSPHERE_HEIGHT_PER_ALTITUDE = 0.3;
+const MAX_ATMOSPHERE_HEIGHT = 0.09;
+const ATMOSPHERE_HEIGHT_PER_ALTITUDE = 0.7;
 const LIMB_OVERLAP_PX = 2;
 
 function fillTriangles(

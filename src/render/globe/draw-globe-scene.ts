@@ -30,7 +30,6 @@ import type { RouteLine } from "./route-line";
 export interface GlobeScene {
   earth: Earth;
   layout: OrbitLayout;
-  insetTop: number;
   pixelRatio: number;
   lines: readonly RouteLine[];
   /** Airports that get a dot but no label. */
@@ -47,7 +46,7 @@ export interface GlobeTextures {
   routeTexture: SkShader | null;
 }
 
-const FADE_HEIGHT_FRACTION = 0.2;
+const FADE_HEIGHT_FRACTION = 0.17;
 const FADE_ALPHAS = ["00", "1c", "66", "c4", "ff"];
 const LABEL_MARGIN = 6;
 
@@ -85,7 +84,7 @@ export function drawGlobeScene(
   textures: GlobeTextures,
 ): void {
   "worklet";
-  const { layout, lines, markers, labelFont, aircraft, sunTime, insetTop } = scene;
+  const { layout, lines, markers, labelFont, aircraft, sunTime } = scene;
   const projection = createProjection(getOrbitCamera(orbit, layout), layout);
   drawEarth(canvas, scene.earth, {
     projection,
@@ -97,16 +96,17 @@ export function drawGlobeScene(
   const lineWidth = Math.max(1.1, 2.4 / lines.length ** 0.25);
   if (lines.length > 0) drawRouteLines(canvas, projection, lines, { width: lineWidth, opacity: 1 });
   drawDots(canvas, projection, scene.dots, 1.9);
+  drawBottomFade(canvas, layout);
   drawDots(canvas, projection, markers, 3.4);
   const aircraftBounds = aircraft && drawAircraftMarker(canvas, projection, aircraft);
-  drawBottomFade(canvas, layout);
 
   if (!labelFont) return;
+  const top = layout.centerY - layout.radius;
   const labelBounds = {
     x: LABEL_MARGIN,
-    y: insetTop,
+    y: top,
     width: layout.width - 2 * LABEL_MARGIN,
-    height: layout.height - insetTop - LABEL_MARGIN,
+    height: layout.height - top - LABEL_MARGIN,
   };
   drawLabels(
     canvas,

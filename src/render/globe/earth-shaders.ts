@@ -26,10 +26,11 @@ float3 getAirLight(float density, float sunSine, float3 ray) {
   float3 light = mix(float3(0.07, 0.15, 0.36), float3(0.2, 0.47, 1.0), daylight) * density
     + mix(float3(0.03, 0.08, 0.08), float3(0.5, 0.4, 0.04), daylight * daylight) * dense;
 
-  float twilight = saturate(1.0 - abs(sunSine - 0.02) * 3.2);
-  float forwardScatter = saturate(dot(ray, sun) * 0.5 + 0.5);
-  float warmth = twilight * twilight * (0.25 + 1.1 * forwardScatter * forwardScatter);
-  return light + (float3(0.6, 0.2, -0.3) * dense + float3(0.35, 0.06, -0.08) * density) * warmth;
+  // Air reddens where the sun is low, and most of all toward the sun.
+  float twilight = saturate(1.0 - abs(sunSine - 0.04) * 2.9);
+  float forwardScatter = saturate(dot(ray, sun) * 0.8 + 0.3);
+  float warmth = twilight * (0.3 * twilight + 1.1 * forwardScatter * forwardScatter);
+  return light + (float3(0.55, 0.08, -0.62) * dense + float3(0.3, 0.07, -0.04) * density) * warmth;
 }
 `;
 
@@ -41,7 +42,7 @@ half4 main(float2 point) {
   float3 ray = getRay(point);
   float3 closest = eye - dot(eye, ray) * ray;
   float height = saturate((length(closest) - 1.0) / atmosphereHeight);
-  float density = (0.55 * exp(-height * 13.0) + 0.45 * exp(-height * 3.2)) * (1.0 - height * height);
+  float density = (0.5 * exp(-height * 14.0) + 0.5 * exp(-height * 3.4)) * (1.0 - height * height);
   float3 light = getAirLight(density, dot(closest, sun), ray);
   return half4(max(light + getDither(point), 0.0), 1.0);
 }
@@ -102,9 +103,9 @@ float3 getWaterColor(float coast, float2 detail) {
 
 float3 getGlint(float3 normal, float3 ray, float sunSine, float viewCosine, float ripple) {
   float alignment = dot(normal, normalize(sun - ray));
-  float lobe = 1.0 / (1.0 + (1.0 - alignment) * 55.0);
-  float strength = lobe * lobe * (0.4 - 0.2 * viewCosine) * (1.0 + ripple * 0.3);
-  float3 tint = mix(float3(1.5, 0.8, 0.3), float3(0.85, 0.9, 0.85), saturate(sunSine * 2.2));
+  float lobe = 1.0 / (1.0 + (1.0 - alignment) * (12.0 + 50.0 * viewCosine));
+  float strength = lobe * lobe * (0.62 - 0.44 * viewCosine) * (1.0 + ripple * 0.3);
+  float3 tint = mix(float3(1.6, 0.78, 0.16), float3(0.72, 0.76, 0.66), saturate(sunSine * 1.8));
   return tint * (strength * saturate(sunSine * 12.0));
 }
 
@@ -129,12 +130,12 @@ half4 main(float2 point) {
 
   // The axes are turned to the camera's meridian, which keeps the jump of atan, and the mipmap seam
   // that it causes, on the far side.
-  float latitudeSine = clamp(normal.z, -0.99999, 0.99999);
   float2 angles = float2(atan(normal.y, normal.x), -atan(normal.z, length(normal.xy)));
   float2 uv = angles * float2(0.5 / PI, 1.0 / PI) + float2(longitudeOffset, 0.5);
 
-  // Mercator coordinates keep the tile's features round at every latitude.
-  float mercatorY = log((1.0 - latitudeSine) / (1.0 + latitudeSine)) * (0.25 / PI);
+  // An approximate Mercator projection keeps the tile's features round at high latitudes.
+  float latitudeSquared = angles.y * angles.y;
+  float mercatorY = uv.y * 0.5 + angles.y * latitudeSquared * (0.022 + 0.014 * latitudeSquared);
   float3 detail = detailImage.eval(float2(uv.x, mercatorY) * DETAIL_TILES_PER_TURN).rgb;
   detail.xy -= 0.5;
   // The offset hides the texel grid of magnified imagery.
@@ -149,21 +150,24 @@ half4 main(float2 point) {
 
   // Lights are above the middle level, and clouds below it.
   float overlay = lightsCloudsImage.eval(warpedUv).r * 2.0 - 1.004;
-  float cloud = saturate(-overlay * (1.15 + detail.y * 0.7) + min(detail.y, 0.0) * 0.16 - 0.015) * 0.9;
+  // Close up, where their texels would show, clouds thin out.
+  float closeness = saturate(1.0 - footprint * 5500.0);
+  float density = detail.y * 0.5 + 1.3 - 0.5 * closeness;
+  float cloud = saturate(-overlay * density - 0.035 - 0.12 * closeness) * 0.9;
   albedo = mix(albedo, float3(0.95, 0.96, 0.98) * (1.0 + detail.x * 0.12), cloud);
 
-  float daylight = smoothstep(-0.13, 0.2, sunSine);
-  float3 sunColor = mix(float3(1.4, 0.72, 0.48), float3(1.0, 0.99, 0.97), smoothstep(-0.04, 0.3, sunSine));
-  float3 color = albedo * sunColor * (daylight * (0.74 + 0.36 * sunSine));
+  float daylight = smoothstep(-0.12, 0.2, sunSine);
+  float3 sunColor = mix(float3(1.3, 0.84, 0.52), float3(1.02, 1.0, 0.98), smoothstep(-0.02, 0.3, sunSine));
+  float3 color = albedo * sunColor * (daylight * (0.84 + 0.22 * sunSine));
   color += getGlint(normal, ray, sunSine, viewCosine, detail.y) * ((1.0 - land) * (1.0 - cloud));
 
   if (hasNight > 0.0) {
     float luminance = dot(albedo, float3(0.35, 0.55, 0.1));
     float3 moonlit = mix(albedo, float3(luminance), 0.6) * float3(0.19, 0.27, 0.42)
       + mix(float3(0.0, 0.016, 0.05), float3(0.025, 0.035, 0.075), land);
-    float darkness = 1.0 - smoothstep(-0.11, 0.05, sunSine);
+    float darkness = 1.0 - smoothstep(-0.07, 0.1, sunSine);
     // At dusk the blue sky lights the ground, and the sea mirrors it.
-    color += moonlit * ((1.0 - daylight) * (1.0 + daylight * 2.6));
+    color += moonlit * ((1.0 - daylight) * (1.0 + daylight * 1.6));
     color += getCityLight(max(overlay, 0.0), detail.z, land, footprint) * darkness;
   }
 
