@@ -4,7 +4,8 @@ import { easeOut, smoothstep } from "@/core/films/timeline/easing";
 import { FILM_HEIGHT_PX, FILM_WIDTH_PX } from "@/core/films/timeline/film-input";
 import type { FilmScene } from "@/core/films/timeline/film-scene";
 import type { FilmTimeline } from "@/core/films/timeline/film-timeline";
-import { getDotProduct } from "@/core/geo/vector";
+import { projectPosition } from "@/core/geo/camera";
+import { addVectors } from "@/core/geo/vector";
 
 import { CLOSING_SCRIM_TOP, HEADER_SCRIM_BOTTOM, type FilmPaints } from "./film-paints";
 import type { FilmResources } from "./film-resources";
@@ -34,7 +35,12 @@ export function drawHeaderScrim(
   { headerScrim }: FilmPaints,
   { projection, sunDirection }: FilmScene,
 ): void {
-  const opacity = smoothstep(0.72, 0.86, getDotProduct(sunDirection, projection.forward));
+  const { x, y, depth } = projectPosition(
+    projection,
+    addVectors(projection.position, sunDirection),
+  );
+  const outsidePx = Math.max(-x, x - FILM_WIDTH_PX, -y, y - HEADER_SCRIM_BOTTOM);
+  const opacity = depth > 0 ? smoothstep(120, 0, outsidePx) : 0;
   if (opacity === 0) return;
   headerScrim.setAlphaf(opacity);
   canvas.drawRect({ x: 0, y: 0, width: FILM_WIDTH_PX, height: HEADER_SCRIM_BOTTOM }, headerScrim);

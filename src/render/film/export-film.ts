@@ -1,3 +1,4 @@
+import { throwIfAborted, yieldToEventLoop } from "@/core/cancellation";
 import { FILM_FRAME_RATE } from "@/core/films/timeline/film-input";
 import type { VideoEncoder, VideoEncoderSession } from "@/services/video-encoder";
 
@@ -17,17 +18,6 @@ export interface FilmExport {
   onProgress?: (fraction: number) => void;
   /** Of 1080×1920. */
   scale?: number;
-}
-
-/** React Native's AbortSignal has no `throwIfAborted`. */
-function throwIfAborted(signal: AbortSignal | undefined): void {
-  if (signal?.aborted)
-    throw Object.assign(new Error("The film export was aborted."), { name: "AbortError" });
-}
-
-/** A timer, unlike a resolved promise, lets touches and renders run. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 async function encodeFrames(

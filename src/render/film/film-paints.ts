@@ -1,4 +1,4 @@
-import { Skia, TileMode, type SkPaint } from "@shopify/react-native-skia";
+import { BlendMode, Skia, TileMode, type SkPaint } from "@shopify/react-native-skia";
 
 import { FILM_HEIGHT_PX } from "@/core/films/timeline/film-input";
 import { CLOSING_FIGURES_TOP } from "@/core/films/timeline/film-layout";
@@ -7,7 +7,7 @@ import { FILM_COLORS } from "./film-colors";
 import { createPaint, type PaintOptions } from "./paints";
 import { createRibbonPaint, type RibbonStyle } from "./ribbon";
 
-export const HEADER_SCRIM_BOTTOM = 620;
+export const HEADER_SCRIM_BOTTOM = 520;
 export const CLOSING_SCRIM_TOP = CLOSING_FIGURES_TOP - 190;
 
 const PLAIN_PAINTS = {
@@ -51,9 +51,13 @@ function createBridgePaint(): SkPaint {
   return paint;
 }
 
-/** A vertical gradient of the background colour, through `stops` of a row and an alpha. */
-function createScrimPaint(stops: readonly [y: number, alpha: number][]): SkPaint {
-  const [red, green, blue] = Skia.Color(FILM_COLORS.background);
+/** A vertical gradient of `color`, through `stops` of a row and an alpha. */
+function createScrimPaint(
+  color: string,
+  blendMode: BlendMode,
+  stops: readonly [y: number, alpha: number][],
+): SkPaint {
+  const [red, green, blue] = Skia.Color(color);
   const shader = Skia.Shader.MakeLinearGradient(
     { x: 0, y: 0 },
     { x: 0, y: FILM_HEIGHT_PX },
@@ -63,6 +67,7 @@ function createScrimPaint(stops: readonly [y: number, alpha: number][]): SkPaint
   );
   const paint = Skia.Paint();
   paint.setShader(shader);
+  paint.setBlendMode(blendMode);
   paint.setDither(true);
   shader.dispose();
   return paint;
@@ -73,13 +78,12 @@ export function createFilmPaints(): FilmPaints {
     ...mapValues(PLAIN_PAINTS, createPaint),
     ...mapValues(RIBBON_PAINTS, createRibbonPaint),
     bridge: createBridgePaint(),
-    headerScrim: createScrimPaint([
-      [0, 0.8],
-      [HEADER_SCRIM_BOTTOM - 170, 0.72],
-      [HEADER_SCRIM_BOTTOM - 60, 0.2],
+    // Multiplying turns the sun orange, where a black veil would turn it grey.
+    headerScrim: createScrimPaint(FILM_COLORS.sunFilter, BlendMode.Multiply, [
+      [HEADER_SCRIM_BOTTOM - 90, 1],
       [HEADER_SCRIM_BOTTOM, 0],
     ]),
-    closingScrim: createScrimPaint([
+    closingScrim: createScrimPaint(FILM_COLORS.background, BlendMode.SrcOver, [
       [CLOSING_SCRIM_TOP, 0],
       [CLOSING_SCRIM_TOP + 60, 0.08],
       [CLOSING_SCRIM_TOP + 130, 0.4],

@@ -1,7 +1,9 @@
+import { selectAircraftModel } from "@/core/aircraft/match-aircraft-model";
 import type { FilmTimeline } from "@/core/films/timeline/film-timeline";
 import {
   createAircraftResources,
   disposeAircraftResources,
+  getModelResources,
   type AircraftResources,
 } from "@/render/aircraft/aircraft-resources";
 import { createLandMasks, disposeLandMasks, type LandMask } from "@/render/globe/land-mask";
@@ -45,10 +47,13 @@ export async function createFilmResources(
     flight.arrivalAirport,
   ]);
   const text = getFilmText(timeline);
+  const aircraft = createAircraftResources();
+  // Building a model on first use would stall that frame.
+  for (const { flight } of timeline.legs) getModelResources(aircraft, selectAircraftModel(flight));
   return {
     earth,
     landMasks: await createLandMasks(airports),
-    aircraft: createAircraftResources(),
+    aircraft,
     aircraftShadow: createAircraftIcon(128, { color: "black", blurSigma: 2.5 }),
     paints: createFilmPaints(),
     counters: createCounterResources(fonts),

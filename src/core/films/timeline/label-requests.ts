@@ -95,7 +95,7 @@ function requestAirportNames({ legs, isWide }: FilmMotion): LabelRequest[] {
 /** The largest cities along the leg that the aircraft passes at well separated times. */
 function requestCities(leg: FilmLeg): LabelRequest[] {
   const { flight, path } = leg;
-  if (!hasKnownRoute(flight)) return [];
+
   const corridorKm =
     flight.route.length > CITY_SEARCH_VERTEX_COUNT ? TRACK_CORRIDOR_KM : MAX_CITY_DISTANCE_KM;
   const clearanceKm = path.cruiseCameraAltitudeKm * AIRPORT_CLEARANCE_PER_ALTITUDE;
@@ -162,7 +162,7 @@ function requestSeas(leg: FilmLeg): LabelRequest[] {
 
 /** Every label that the film should show, most important first. A wide film names only airports. */
 export function requestLabels(motion: FilmMotion): LabelRequest[] {
-  const legs = motion.isWide ? [] : motion.legs;
+  const legs = motion.isWide ? [] : motion.legs.filter((leg) => hasKnownRoute(leg.flight));
   const scenery = [...legs.flatMap(requestSeas), ...legs.flatMap(requestCities)].map((request) => ({
     ...request,
     startSec: Math.max(request.startSec, 1),
