@@ -114,7 +114,7 @@ export function WidgetView({ node, nowMs, isInRow = false }: WidgetViewProps): R
   const stackStyle: ViewStyle = {
     flexDirection: isRow ? "row" : "column",
     alignItems: STACK_ALIGNMENTS[node.props.alignment ?? ""] ?? "center",
-    justifyContent: "center",
+    justifyContent: findModifier(node, "frame")?.alignment === "trailing" ? "flex-end" : "center",
     gap: node.props.spacing ?? DEFAULT_STACK_SPACING,
   };
   return (

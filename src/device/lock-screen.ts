@@ -4,8 +4,8 @@ import * as ExpoNotifications from "expo-notifications";
 
 import { toDeviceLocalTime } from "@/core/time/local-time";
 import type { ActivityContent, FlightActivityProps, LockScreen } from "@/services/lock-screen";
-import { formatFlightOutcome, formatPositionSource } from "@/utils/follow-text";
-import { formatClockTime, formatDayOffset, formatDuration } from "@/utils/format";
+import { formatDelay, formatFlightOutcome, formatPositionSource } from "@/utils/follow-text";
+import { formatClockTime, formatDayOffset } from "@/utils/format";
 
 import { ACTIVITY_ID_PREFIX, notifications } from "./notifications";
 
@@ -20,13 +20,12 @@ function formatNotification(props: FlightActivityProps): { title: string; body: 
   const { flightNumber, departureCode, arrivalCode, positionText } = props;
   const departureTime = formatTime(props.departureTime);
   const arrivalTime = formatTime(props.arrivalTime) + formatDayOffset(props.arrivalDayOffset);
-  const delay = formatDuration(props.delayMin);
   const source = formatPositionSource(props.source);
   const positionTime = formatTime(toDeviceLocalTime(props.positionAtMs).time);
   const details = [
     flightNumber,
     formatFlightOutcome(props),
-    props.delayMin > 0 && t`${delay} late`,
+    props.delayMin > 0 && formatDelay(props.delayMin),
   ];
   return {
     title: t`${departureCode} ${departureTime} to ${arrivalCode} ${arrivalTime}`,

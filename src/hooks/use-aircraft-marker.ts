@@ -7,7 +7,8 @@ import { useFollowView } from "./use-following";
 export function useAircraftMarker(
   flight: Flight | null,
 ): (GeoPoint & { headingDeg: number }) | null {
-  const position = useFollowView(flight?.id ?? null)?.position;
-  if (position?.phase !== "airborne") return null;
-  return { lat: position.lat, lon: position.lon, headingDeg: position.headingDeg };
+  const view = useFollowView(flight?.id ?? null);
+  if (!view?.isInWindow || view.position.phase !== "airborne") return null;
+  const { lat, lon, headingDeg } = view.position;
+  return { lat, lon, headingDeg };
 }

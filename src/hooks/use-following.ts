@@ -1,7 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 
+import type { FlightPhase } from "@/core/flights/flight";
 import type { FollowView } from "@/core/following/follow-view";
-import { findFollowViewAmongLegs, listEnabledFollows } from "@/core/following/follows";
+import {
+  findFollowViewAmongLegs,
+  getReportedPhases,
+  listEnabledFollows,
+} from "@/core/following/follows";
 
 import { useLocalQuery } from "./use-local-query";
 import { useServices } from "./use-services";
@@ -14,6 +19,11 @@ export function useFollowView(flightId: string | null): FollowView | null {
   return useLocalQuery([FOLLOWING_QUERY_KEY, "view", flightId], (services) =>
     flightId === null ? null : findFollowViewAmongLegs(services, flightId),
   );
+}
+
+/** Keeps a late flight under "In the air" after its scheduled arrival. */
+export function useReportedPhases(): Record<string, FlightPhase> {
+  return useLocalQuery([FOLLOWING_QUERY_KEY, "phases"], getReportedPhases);
 }
 
 /** Whether the system settings have kept a current flight off the Lock Screen. */

@@ -2,6 +2,13 @@ import { t } from "@lingui/core/macro";
 
 import type { FlightActivityProps } from "@/services/lock-screen";
 
+import { formatDuration } from "./format";
+
+export function formatDelay(delayMin: number): string {
+  const delay = formatDuration(delayMin);
+  return t`${delay} late`;
+}
+
 export function formatPositionSource(source: FlightActivityProps["source"]): string {
   return source === "live" ? t`Live` : t`Estimated`;
 }

@@ -109,46 +109,41 @@ export function FlightActivityLayout(
     <Text modifiers={getTextStyle(12, sourceColor)}>{isLive ? "Live" : "Estimated"}</Text>
   );
   const positionText = props.positionText.charAt(0).toUpperCase() + props.positionText.slice(1);
-  const positionLine = (
-    <HStack spacing={8}>
-      <HStack spacing={4}>
-        <Text modifiers={getTextStyle(14, foreground).concat(minimumScaleFactor(0.8))}>
-          {positionText}
-        </Text>
-        {isStale ? (
-          <HStack spacing={4} modifiers={[fixedSize()]}>
-            <Text modifiers={getTextStyle(14, muted)}>at</Text>
-            <Text
-              date={new Date(props.positionAtMs)}
-              dateStyle="time"
-              modifiers={getTextStyle(14, muted)}
-            />
-          </HStack>
-        ) : null}
-      </HStack>
-      <Spacer minLength={0} />
-      <HStack
-        spacing={4}
-        modifiers={[
-          padding({ horizontal: 8, vertical: 3 }),
-          background(sourceColor + "29"),
-          clipShape("capsule"),
-          fixedSize(),
-        ]}
-      >
-        <Image
-          systemName={isLive ? "circle.fill" : "clock"}
-          size={isLive ? 7 : 10}
-          color={sourceColor}
-        />
-        {sourceLabel}
-      </HStack>
+  const sourceBadge = (
+    <HStack
+      spacing={4}
+      modifiers={[
+        padding({ horizontal: 8, vertical: 3 }),
+        background(sourceColor + "29"),
+        clipShape("capsule"),
+        fixedSize(),
+      ]}
+    >
+      <Image
+        systemName={isLive ? "circle.fill" : "clock"}
+        size={isLive ? 7 : 10}
+        color={sourceColor}
+      />
+      {sourceLabel}
+    </HStack>
+  );
+  const positionStyle = getTextStyle(14, foreground).concat(minimumScaleFactor(0.8));
+  const timeStyle = getTextStyle(14, muted);
+  const position = (
+    <HStack spacing={4}>
+      <Text modifiers={positionStyle}>{positionText}</Text>
+      {isStale ? (
+        <HStack spacing={4} modifiers={[fixedSize()]}>
+          <Text modifiers={timeStyle}>at</Text>
+          <Text date={new Date(props.positionAtMs)} dateStyle="time" modifiers={timeStyle} />
+        </HStack>
+      ) : null}
     </HStack>
   );
 
   const departure = renderAirport(props.departureCode, props.departureTime, "leading");
   const arrival = renderAirport(props.arrivalCode, props.arrivalTime, "trailing");
-  const outcomeCaption = isCancelled ? "check with the airline" : "at " + props.arrivalTime;
+  const outcomeCaption = isCancelled ? "contact the airline" : "at " + props.arrivalTime;
   const caption = (
     <Text modifiers={getTextStyle(11, muted)}>{isUnderway ? "until landing" : outcomeCaption}</Text>
   );
@@ -172,11 +167,12 @@ export function FlightActivityLayout(
 
   return {
     banner: (
-      <VStack spacing={10} modifiers={[padding({ horizontal: 16, vertical: 14 }), backgroundTint]}>
-        <HStack>
+      <VStack spacing={8} modifiers={[padding({ horizontal: 16, vertical: 14 }), backgroundTint]}>
+        <HStack spacing={10}>
           {flightLabel}
-          <Spacer />
           {delay}
+          <Spacer />
+          {sourceBadge}
         </HStack>
         <HStack alignment="top" spacing={14}>
           {departure}
@@ -187,7 +183,7 @@ export function FlightActivityLayout(
           </VStack>
           {arrival}
         </HStack>
-        {positionLine}
+        {position}
       </VStack>
     ),
     bannerSmall: (
@@ -223,7 +219,11 @@ export function FlightActivityLayout(
     expandedBottom: (
       <VStack spacing={10} modifiers={[padding({ horizontal: 6, top: 4 })]}>
         {renderProgress()}
-        {positionLine}
+        <HStack spacing={4}>
+          {position}
+          <Spacer minLength={0} />
+          {sourceBadge}
+        </HStack>
       </VStack>
     ),
   };

@@ -22,28 +22,36 @@ async function scrollTo(app: AppPage, text: string): Promise<void> {
     .evaluate((element) => element.scrollIntoView({ block: "center" }));
 }
 
+function waitForActivity(app: AppPage, text: string): Promise<void> {
+  return app.page.getByRole("region", { name: "Live Activity" }).getByText(text).waitFor();
+}
+
 export const lockScreen: Scenario = async (app, capture) => {
   await app.runAction("setClock", "2027-03-02T09:40:00Z");
   const flightId = await app.addFlight(FLIGHT);
   await enableFollowing(app);
   await app.runAction("showLockScreen");
-  await app.page.getByRole("region", { name: "Live Activity" }).waitFor();
+  await waitForActivity(app, "In Frankfurt");
   await capture("lock-screen-before-departure");
 
   await app.runAction("setClock", "2027-03-02T15:05:00Z");
   const arrivalAt = "2027-03-02T19:10:00Z";
   await app.runAction("emitStatus", { flightId, lat: 57, lon: -52, arrivalAt });
+  await waitForActivity(app, "Live");
   await capture("lock-screen-live", { isMain: true });
 
   await app.setCondition("liveActivities", "suspended");
   await app.runAction("advanceClock", 40);
+  await waitForActivity(app, "Estimated");
   await capture("lock-screen-stale", { isMain: true });
 
   await app.setCondition("liveActivities", "allowed");
   await app.runAction("setClock", "2027-03-02T19:12:00Z");
   await app.runAction("emitStatus", { flightId });
+  await waitForActivity(app, "Landed");
   await capture("lock-screen-landed");
   await app.runAction("emitStatus", { flightId, phase: "cancelled", source: "estimate" });
+  await waitForActivity(app, "Cancelled");
   await capture("lock-screen-cancelled");
 };
 

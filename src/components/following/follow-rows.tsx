@@ -65,7 +65,7 @@ export function StopRow({ view }: { view: FollowView }): ReactNode {
     <Row
       icon={startError ? IconDeviceMobileX : IconDeviceMobileCheck}
       label={startError ? t`Not on your Lock Screen` : t`On your Lock Screen`}
-      detail={startError === "failed" ? t`It couldn’t start. Overwing keeps trying.` : undefined}
+      detail={startError === "failed" ? t`Couldn’t start. Trying again…` : undefined}
       trailing={stopButton}
     />
   );

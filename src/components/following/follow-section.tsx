@@ -12,12 +12,12 @@ import { PermissionNotice } from "./permission-notice";
 /** The progress of a current flight, with Follow or Stop. Nothing for a past one. */
 export function FollowSection({ flight }: { flight: Flight }): ReactNode {
   const view = useFollowView(flight.id);
-  if (!view) return null;
+  if (!view?.isPending && !view?.isInWindow) return null;
   const isFollowed = view.isShown || (view.isPending && view.isEnabled);
   return (
     <View className="gap-2">
       <RowGroup>
-        {!view.isPending && (
+        {view.isInWindow && (
           <View className="p-4">
             <FlightProgress flight={flight} />
           </View>

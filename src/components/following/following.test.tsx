@@ -64,6 +64,16 @@ test("a late tap on the reminder opens the flight and follows it", async () => {
   expect(await screen.findByText("On your Lock Screen")).toBeOnTheScreen();
 });
 
+test("a tap that launches the app opens its flight", async () => {
+  const { services, flightId } = await setUpFollowing();
+  jest.spyOn(services.notifications, "onTap").mockImplementation((listener) => {
+    listener({ flightId, isReminder: false });
+    return () => {};
+  });
+  await renderApp(services);
+  await waitFor(() => expect(screen).toHavePathname(`/flights/${flightId}`));
+});
+
 test("denied notifications are explained, with a link to the system settings", async () => {
   notificationCondition.set("denied");
   const { openSystemSettings } = await openAppAt(-600, { path: "/settings" });

@@ -12,20 +12,23 @@ import { useServices } from "@/hooks/use-services";
 /** Explains what the system settings prevent. For screens on which following is switched on. */
 export function PermissionNotice(): ReactNode {
   const { t } = useLingui();
-  const { lockScreen, openSystemSettings } = useServices();
+  const { lockScreen, notifications, openSystemSettings } = useServices();
   const isLockScreenDenied = useIsLockScreenDenied();
   const areNotificationsDenied = useAreNotificationsDenied();
   const openSettings = useAction(openSystemSettings);
-  const button = <Button label={t`Open Settings`} variant="secondary" onPress={openSettings.run} />;
+  // iOS lists an app's notification settings only after it has asked, as a restored one has not.
+  const allowNotifications = useAction(async () => {
+    if (!(await notifications.requestPermission())) await openSystemSettings();
+  });
 
   if (lockScreen.kind === "liveActivity" && isLockScreenDenied) {
     return (
       <Notice
         icon={IconLockOff}
         title={t`Live Activities are off`}
-        message={t`Turn on Live Activities for Overwing in Settings to see your flight on the Lock Screen.`}
+        message={t`Allow them for Overwing in Settings to see your flight on the Lock Screen.`}
       >
-        {button}
+        <Button label={t`Open Settings`} variant="secondary" onPress={openSettings.run} />
       </Notice>
     );
   }
@@ -40,7 +43,7 @@ export function PermissionNotice(): ReactNode {
           : t`Overwing shows your flight as a notification. Allow them in Settings to see it on the Lock Screen.`
       }
     >
-      {button}
+      <Button label={t`Open Settings`} variant="secondary" onPress={allowNotifications.run} />
     </Notice>
   );
 }

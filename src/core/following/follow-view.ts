@@ -27,6 +27,8 @@ export interface FollowView {
   isEnabled: boolean;
   /** Until 30 minutes before departure. */
   isPending: boolean;
+  /** From 30 minutes before departure. */
+  isInWindow: boolean;
   /** From 30 minutes before departure until arrival. */
   canStart: boolean;
   /** The flight belongs on the Lock Screen now. */
@@ -58,6 +60,7 @@ export function deriveFollowView(input: FollowInput, nowMs: number): FollowView 
     remainingMs,
     isEnabled,
     isPending: nowMs < startAtMs && isUnfinished && !hasEndedOnServer,
+    isInWindow,
     canStart,
     isShown: isEnabled && isInWindow && (follow.state === "active" || startsAutomatically),
   };

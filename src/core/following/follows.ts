@@ -1,4 +1,4 @@
-import type { Flight } from "@/core/flights/flight";
+import type { Flight, FlightPhase } from "@/core/flights/flight";
 import { findFlight, getFlightRoute } from "@/core/flights/read-flights";
 import { getSettings, updateSettings } from "@/core/settings/settings";
 import { DAY_MS } from "@/core/time/durations";
@@ -15,6 +15,12 @@ const MAX_FOLLOW_COUNT = 20;
 const MAX_CANDIDATE_COUNT = 100;
 /** Covers the longest flight, a long delay and any time zone. */
 const LOOKBACK_MS = 3 * DAY_MS;
+const LIST_PHASES = {
+  scheduled: "upcoming",
+  airborne: "inProgress",
+  landed: "past",
+  cancelled: "past",
+} as const;
 
 function getLegKey(flight: Flight): string {
   const { lookupId, depAirportId, arrAirportId, schedDep, schedArr } = flight;
@@ -63,6 +69,17 @@ export function findFollowViewAmongLegs(
   const view = findFollowView(services, flightId);
   if (view?.position.phase !== "landed") return view;
   return listEnabledFollows(services).find(({ flight }) => flight.id === flightId) ?? view;
+}
+
+/** The phase of each followed flight whose status may differ from its schedule, by flight id. */
+export function getReportedPhases(
+  services: Pick<Services, "database" | "clock">,
+): Record<string, FlightPhase> {
+  return Object.fromEntries(
+    listEnabledFollows(services)
+      .filter((view) => view.isInWindow && view.follow.lastStatus !== null)
+      .map(({ flight, position }) => [flight.id, LIST_PHASES[position.phase]]),
+  );
 }
 
 export function saveFollowStatus(database: Database, { flightId, status }: StatusEvent): void {
