@@ -15,6 +15,11 @@ jest.mock("expo-localization", () => ({
   useLocales: () => [{ measurementSystem: "metric" }],
   useCalendars: () => [{ uses24hourClock: true }],
 }));
+// Without its native view, an iOS link with a context menu renders nothing.
+jest.mock("expo-router/build/link/preview/native", () => ({
+  ...jest.requireActual("expo-router/build/link/preview/native"),
+  NativeLinkPreview: ({ children }) => children,
+}));
 // Jest computes no layout, so FlashList is given a phone-sized viewport.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),

@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { Stack } from "expo-router";
 import { ThemeProvider } from "expo-router/react-navigation";
 import { preventAutoHideAsync } from "expo-splash-screen";
@@ -21,6 +22,7 @@ void preventAutoHideAsync();
 enableFreeze();
 
 export default function RootLayout(): ReactNode {
+  const { t } = useLingui();
   const isReady = useLaunch();
   if (!isReady) return null;
   return (
@@ -29,7 +31,7 @@ export default function RootLayout(): ReactNode {
       {/* Measures the space above the banner, which takes over the bottom inset while it shows. */}
       <SafeAreaProvider>
         <Stack screenOptions={STACK_OPTIONS}>
-          <Stack.Screen name="index" options={{ headerShown: false }} />
+          <Stack.Screen name="index" options={{ headerShown: false, title: t`Flights` }} />
           <Stack.Screen name="search" options={{ headerShown: false, animation: "fade" }} />
           <Stack.Screen name="add" options={{ presentation: "modal", headerShown: false }} />
           <Stack.Screen name="flights/[flightId]/edit" options={{ presentation: "modal" }} />

@@ -20,10 +20,10 @@ export default function CreditsRoute(): ReactNode {
             detail={t`NASA Earth Observatory, Blue Marble. Public domain.`}
           />
           <Row
-            label={t`Earth at night`}
-            detail={t`NASA Visible Earth city lights, as prepared by the FlightGear project.`}
+            label={t`Night lights and clouds`}
+            detail={t`NASA Visible Earth, as prepared by the FlightGear project.`}
           />
-          <Row label={t`Coastlines and seas`} detail={t`Natural Earth. Public domain.`} />
+          <Row label={t`Relief, coastlines and seas`} detail={t`Natural Earth. Public domain.`} />
         </RowGroup>
       </Section>
       <Section title={t`Places`}>

@@ -19,7 +19,7 @@ test("offers Add when there are no flights", async () => {
 test("shows a flight's number, date, cities and route status", async () => {
   addSampleFlight(services, { flightNumber: "LH400" });
   await renderApp(services);
-  expect(screen.getByRole("link")).toHaveTextContent(
+  expect(await screen.findByRole("link")).toHaveTextContent(
     /LH400 · 2 Mar 2025.*Schedule.*Frankfurt to New York/,
   );
 });
@@ -27,7 +27,7 @@ test("shows a flight's number, date, cities and route status", async () => {
 test("opens a flight from its row", async () => {
   const flightId = addSampleFlight(services);
   await renderApp(services);
-  fireEvent.press(screen.getByText("Frankfurt to New York"));
+  fireEvent.press(await screen.findByText("Frankfurt to New York"));
   expect(screen).toHavePathname(`/flights/${flightId}`);
 });
 
@@ -35,7 +35,7 @@ test("narrows the list while the user types a search", async () => {
   addSampleFlights(services);
   await renderApp(services, "/search");
   fireEvent.changeText(screen.getByLabelText("Search flights"), "cape town");
-  expect(screen.getByRole("link")).toHaveTextContent(/WK82/);
+  expect(await screen.findByRole("link")).toHaveTextContent(/WK82/);
 });
 
 test("leads back to Flights from an unknown link", async () => {
