@@ -6,6 +6,7 @@ import type { SqlJsStatic } from "sql.js";
 import { AppRoot } from "@/app-root";
 import { DRIZZLE_CONFIG } from "@/db/database";
 
+import "./preview.css";
 import "../sample-flights";
 import "../sample-lookups";
 import { getDevApiUrl } from "../api-url";

@@ -20,18 +20,23 @@ const RESULT_COUNT = 12;
 
 function AirportRow({ airport, onPress }: { airport: Airport; onPress: () => void }): ReactNode {
   const { t } = useLingui();
+  const code = getAirportCode(airport);
+  const location = `${airport.city}, ${airport.country}`;
+  const closedLabel = isAirportClosed(airport) ? t`Closed` : null;
   return (
-    <PressableArea onPress={onPress} className="min-h-14 flex-row items-center gap-3 px-4 py-2">
-      <Text className="min-w-11 font-mono-medium text-[17px] text-primary">
-        {getAirportCode(airport)}
-      </Text>
+    <PressableArea
+      aria-label={[code, location, airport.name, closedLabel].filter(Boolean).join(", ")}
+      onPress={onPress}
+      className="min-h-14 flex-row items-center gap-3 px-4 py-2"
+    >
+      <Text className="min-w-11 font-mono-medium text-[17px] text-primary">{code}</Text>
       <View className="flex-1">
-        <Text numberOfLines={1}>{`${airport.city}, ${airport.country}`}</Text>
+        <Text numberOfLines={1}>{location}</Text>
         <Text variant="footnote" numberOfLines={1}>
           {airport.name}
         </Text>
       </View>
-      {isAirportClosed(airport) && <Badge label={t`Closed`} />}
+      {closedLabel && <Badge label={closedLabel} />}
     </PressableArea>
   );
 }

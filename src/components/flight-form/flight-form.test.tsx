@@ -29,7 +29,7 @@ async function fillForm(from, to, date, departs, arrives) {
     ["Arrival airport", to],
   ]) {
     fireEvent.changeText(screen.getByLabelText(label), code);
-    await pressButton(new RegExp(`^${code}.+, [A-Z]{2}`));
+    await pressButton(new RegExp(`^${code}, `));
   }
   await pickValue("Departs", departs);
   await pickValue("Arrives", arrives);

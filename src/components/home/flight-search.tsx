@@ -7,10 +7,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { HeaderButton } from "@/components/navigation/header-button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SearchField } from "@/components/ui/search-field";
-import { buildFlightList, createFlightSearch } from "@/core/flights/flight-list";
-import { MINUTE_MS } from "@/core/time/durations";
+import { createFlightSearch } from "@/core/flights/flight-list";
+import { useFlightList } from "@/hooks/use-flight-list";
 import { useFlights } from "@/hooks/use-flights";
-import { useNow } from "@/hooks/use-now";
 
 import { FlightList } from "./flight-list";
 
@@ -19,8 +18,8 @@ export function FlightSearch({ onClose }: { onClose: () => void }): ReactNode {
   const { top } = useSafeAreaInsets();
   const flights = useFlights();
   const searchFlights = useMemo(() => createFlightSearch(flights), [flights]);
-  const now = useNow(MINUTE_MS);
   const [query, setQuery] = useState("");
+  const { items } = useFlightList(searchFlights(query));
   return (
     <View className="flex-1" style={{ paddingTop: top + 8 }}>
       <View className="flex-row items-center gap-1 pr-1 pb-1 pl-4">
@@ -36,7 +35,7 @@ export function FlightSearch({ onClose }: { onClose: () => void }): ReactNode {
         <HeaderButton label={t`Cancel`} onPress={onClose} />
       </View>
       <FlightList
-        items={buildFlightList(searchFlights(query), now).items}
+        items={items}
         emptyState={
           <EmptyState
             icon={IconSearch}

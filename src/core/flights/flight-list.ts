@@ -1,7 +1,7 @@
 import type { Airport } from "@/core/airports/airport";
 import { foldText } from "@/core/airports/fold-text";
 
-import { getFlightPhase, getFlightYear, type Flight } from "./flight";
+import { getFlightPhase, getFlightYear, type Flight, type FlightPhase } from "./flight";
 
 /** `section` is "inProgress", "upcoming" or a year. */
 export type FlightListItem =
@@ -30,8 +30,15 @@ export function sumFlights(flights: readonly Flight[]): FlightTotals {
   return totals;
 }
 
-/** Groups `flights`, given newest first: in progress, upcoming (next first), then past years. */
-export function buildFlightList(flights: readonly Flight[], now: number): FlightList {
+/**
+ * Groups `flights`, given newest first: in progress, upcoming (next first), then past years.
+ * `reportedPhases`, by flight id, overrides the schedule for delayed flights.
+ */
+export function buildFlightList(
+  flights: readonly Flight[],
+  now: number,
+  reportedPhases: Record<string, FlightPhase> = {},
+): FlightList {
   const inProgress: Flight[] = [];
   const upcoming: Flight[] = [];
   const sections = new Map([
@@ -40,7 +47,7 @@ export function buildFlightList(flights: readonly Flight[], now: number): Flight
   ]);
   const departed: Flight[] = [];
   for (const flight of flights) {
-    const phase = getFlightPhase(flight, now);
+    const phase = reportedPhases[flight.id] ?? getFlightPhase(flight, now);
     const section = phase === "past" ? getFlightYear(flight) : phase;
     if (!sections.has(section)) sections.set(section, []);
     sections.get(section)?.push(flight);
