@@ -25,7 +25,7 @@ export const flight: Scenario = async (app, capture) => {
   await app.setCondition("locationPermission", "granted");
   await app.setCondition("locationMovement", "flight");
   await app.setCondition("locationSignal", "outage");
-  await openTodaysFlight(app);
+  const flightId = await openTodaysFlight(app);
   await app.pressButton("Start GPS recording");
   await capture("recording-searching");
   await app.setCondition("locationSignal", "good");
@@ -44,14 +44,14 @@ export const flight: Scenario = async (app, capture) => {
   await capture("recording-stop-question");
   await app.answerDialog("Keep recording");
 
-  await app.goBack();
-  await app.goBack();
+  await app.relaunch();
   await capture("recording-banner", { isMain: true });
   await app.pressButton("Recording FRA to JFK");
   await app.runAction("advanceRecording", 160);
   await app.runAction("stopWatch");
   await capture("recording-landed", { isMain: true });
   await app.pressButton("Done");
+  await app.navigate(`/flights/${flightId}`);
   await app.page.getByText("Start GPS recording").scrollIntoViewIfNeeded();
   await capture("recording-list");
 };

@@ -13,9 +13,33 @@ import type { LocationAccess } from "@/core/recording/location-access";
 import { LocationProblemNotice, OpenSettingsButton } from "./location-problem-notice";
 import { RecordingHeading } from "./recording-heading";
 
+function RecordingFacts(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <RowGroup>
+      <Row
+        icon={IconPlane}
+        label={t`Works in Airplane Mode`}
+        detail={t`A window seat helps reception.`}
+      />
+      <Row
+        icon={IconLock}
+        label={t`Keeps going in your pocket`}
+        detail={t`It stops by itself after landing.`}
+      />
+      <Row
+        icon={IconShieldLock}
+        label={t`Stays on this phone`}
+        detail={t`Your location is never uploaded.`}
+      />
+    </RowGroup>
+  );
+}
+
 /** Explains recording and the location access that it needs, or what is wrong with that access. */
 export function RecordingIntro({ access }: { access: LocationAccess | undefined }): ReactNode {
   const { t } = useLingui();
+  const hasProblem = access !== undefined && access !== "askable" && access !== "granted";
   return (
     <>
       <RecordingHeading
@@ -26,26 +50,7 @@ export function RecordingIntro({ access }: { access: LocationAccess | undefined 
             : undefined
         }
       />
-      {access && access !== "askable" && access !== "granted" && (
-        <LocationProblemNotice problem={access} />
-      )}
-      <RowGroup>
-        <Row
-          icon={IconPlane}
-          label={t`Works in Airplane Mode`}
-          detail={t`A window seat helps reception.`}
-        />
-        <Row
-          icon={IconLock}
-          label={t`Keeps going in your pocket`}
-          detail={t`It stops by itself after landing.`}
-        />
-        <Row
-          icon={IconShieldLock}
-          label={t`Stays on this phone`}
-          detail={t`Your location is never uploaded.`}
-        />
-      </RowGroup>
+      {hasProblem ? <LocationProblemNotice problem={access} /> : <RecordingFacts />}
     </>
   );
 }

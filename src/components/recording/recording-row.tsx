@@ -18,6 +18,8 @@ import {
   formatTrackLength,
 } from "@/utils/recording-text";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 interface RecordingRowProps {
   recording: Recording;
   /** The departure airport's zone. */
@@ -47,7 +49,7 @@ export function RecordingRow(props: RecordingRowProps): ReactNode {
     <Row
       icon={isWatch ? IconDeviceWatch : IconDeviceMobile}
       label={describeRecording()}
-      detail={`${start} · ${formatPointCount(recording.pointCount)}`}
+      detail={`${start} · ${formatPointCount(recording.pointCount).replace(" ", NO_BREAK_SPACE)}`}
       trailing={
         <PressableArea
           aria-label={
