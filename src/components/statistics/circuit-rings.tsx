@@ -1,40 +1,37 @@
+import IconWorld from "@tabler/icons-react-native/IconWorld";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import Svg, { Circle, G } from "react-native-svg";
 
+import { Icon } from "@/components/ui/icon";
 import { COLORS } from "@/lib/colors";
 
 const SIZE = 64;
-const CENTER = SIZE / 2;
-const MAX_RING_COUNT = 6;
-const RING_SPACING = 4.4;
-const RING_WIDTH = 2.2;
+const CENTER = { cx: SIZE / 2, cy: SIZE / 2 };
+const OUTER_RADIUS = 30;
+const OUTER_LENGTH = 2 * Math.PI * OUTER_RADIUS;
+const INNER_RADII = [25, 21, 17];
 
-/** One ring for each time around the Earth, and an outer one for the circuit in progress. */
+/** An arc for the circuit of the Earth in progress, around a ring for each of the first few. */
 export function CircuitRings({ circuitCount }: { circuitCount: number }): ReactNode {
-  const ringCount = Math.min(MAX_RING_COUNT, Math.floor(circuitCount) + 1);
-  const radii = Array.from(
-    { length: ringCount },
-    (_, index) => CENTER - RING_WIDTH - index * RING_SPACING,
-  );
-  const [outerRadius, ...innerRadii] = radii;
-  const outerLength = 2 * Math.PI * outerRadius;
-  const center = { cx: CENTER, cy: CENTER };
   return (
-    <Svg width={SIZE} height={SIZE} aria-hidden>
-      <G fill="none" stroke={COLORS.primary} strokeWidth={RING_WIDTH}>
-        <Circle {...center} r={outerRadius} stroke={COLORS.border} />
-        <Circle
-          {...center}
-          r={outerRadius}
-          strokeLinecap="round"
-          strokeDasharray={[outerLength * (circuitCount % 1), outerLength]}
-          transform={`rotate(-90 ${CENTER} ${CENTER})`}
-        />
-        {innerRadii.map((radius, index) => (
-          <Circle key={radius} {...center} r={radius} opacity={0.75 - index * 0.1} />
-        ))}
-      </G>
-      <Circle {...center} r={Math.min(16, radii[ringCount - 1] - RING_SPACING)} fill={COLORS.sky} />
-    </Svg>
+    <View aria-hidden className="items-center justify-center" style={{ width: SIZE, height: SIZE }}>
+      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+        <G fill="none" stroke={COLORS.primary} strokeWidth={3}>
+          <Circle {...CENTER} r={OUTER_RADIUS} stroke={COLORS.border} />
+          <Circle
+            {...CENTER}
+            r={OUTER_RADIUS}
+            strokeLinecap="round"
+            strokeDasharray={[OUTER_LENGTH * (circuitCount % 1), OUTER_LENGTH]}
+            transform={`rotate(-90 ${CENTER.cx} ${CENTER.cy})`}
+          />
+          {INNER_RADII.slice(0, Math.floor(circuitCount)).map((radius) => (
+            <Circle key={radius} {...CENTER} r={radius} strokeWidth={1} />
+          ))}
+        </G>
+      </Svg>
+      <Icon icon={IconWorld} size={24} />
+    </View>
   );
 }

@@ -65,7 +65,7 @@ export function FlightsChart({ statistics }: { statistics: Statistics }): ReactN
               {showsCount && <BarLabel text={String(flightCount)} className="text-foreground" />}
               <View
                 className={cn(
-                  "w-3/4 max-w-9 rounded-t-[4px] bg-primary/45",
+                  "w-3/4 max-w-9 rounded-t-[4px] bg-muted/35",
                   flightCount === maxCount && "bg-primary",
                   flightCount === 0 && "bg-raised",
                 )}

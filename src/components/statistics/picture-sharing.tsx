@@ -9,7 +9,6 @@ import { Card } from "@/components/ui/card";
 import { shareStatisticsPicture } from "@/core/exports/share-exports";
 import type { Statistics } from "@/core/statistics/statistics";
 import { useAction } from "@/hooks/use-action";
-import { useGlobeEarth } from "@/hooks/use-globe-earth";
 import { useServices } from "@/hooks/use-services";
 
 import { PICTURE_SIZE, StatisticsPicture } from "./statistics-picture";
@@ -20,7 +19,6 @@ export function PictureSharing({ statistics }: { statistics: Statistics }): Reac
   const { t } = useLingui();
   const services = useServices();
   const { bottom } = useSafeAreaInsets();
-  const isEarthLoaded = useGlobeEarth() !== null;
   const picture = useRef<View>(null);
   const [scale, setScale] = useState(0);
   const share = useAction(async () => {
@@ -34,7 +32,11 @@ export function PictureSharing({ statistics }: { statistics: Statistics }): Reac
 
   return (
     <View className="flex-1 gap-4 px-4 pt-2" style={{ paddingBottom: bottom + 12 }}>
-      <View className="flex-1 items-center justify-center" onLayout={fitPicture}>
+      <View
+        className="flex-1 items-center justify-center"
+        testID="picture-area"
+        onLayout={fitPicture}
+      >
         {scale > 0 && (
           <Card className="absolute" style={{ transform: [{ scale }] }}>
             <StatisticsPicture ref={picture} statistics={statistics} />
@@ -44,7 +46,6 @@ export function PictureSharing({ statistics }: { statistics: Statistics }): Reac
       <Button
         label={t`Share picture`}
         icon={IconShare2}
-        isDisabled={!isEarthLoaded}
         isLoading={share.isPending}
         onPress={share.run}
       />

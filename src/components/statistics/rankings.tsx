@@ -44,10 +44,7 @@ function Ranking<Item>({ title, ranking, getLabel, getCode }: RankingProps<Item>
               <Text className="font-mono-medium text-[15px]">{formatInteger(count)}</Text>
             </View>
             <View
-              className={cn(
-                "h-1 rounded-full",
-                count === maxCount ? "bg-primary" : "bg-primary/45",
-              )}
+              className={cn("h-1 rounded-full", count === maxCount ? "bg-primary" : "bg-muted/35")}
               style={{ width: `${(100 * count) / maxCount}%` }}
             />
           </View>

@@ -76,7 +76,7 @@ export function StatisticsPicture({ statistics, ref }: StatisticsPictureProps): 
           {year === null ? t`My life in the air` : t`My ${year} in the air`}
         </PictureText>
       </View>
-      <View className="-mt-10 gap-3 px-6">
+      <View className="-mt-5 gap-3 px-6">
         <View className="items-center">
           <PictureText variant="display" className="text-[48px] leading-[56px]">
             {`${formatInteger(convertDistance(distanceKm, units))} ${units}`}
@@ -89,7 +89,7 @@ export function StatisticsPicture({ statistics, ref }: StatisticsPictureProps): 
         <Divider />
         <Favourites statistics={statistics} />
       </View>
-      <View className="absolute inset-x-0 bottom-4 items-center">
+      <View className="absolute inset-x-0 bottom-3 items-center">
         <PictureText variant="title" className="text-[14px] leading-[18px]">
           Overwing
         </PictureText>

@@ -17,6 +17,8 @@ const versionSchema = z.object({ format: z.literal(ARCHIVE_FORMAT), version: z.i
 const manifestSchema = versionSchema.extend({
   createdAt: z.iso.datetime(),
   freeUsed: z.int().min(0),
+  /** Without the manifest itself. */
+  entryCount: z.int(),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
@@ -50,9 +52,8 @@ export function findEntryTable(entryName: string): TableName | undefined {
   return TABLE_NAMES.find((name) => name === tableName);
 }
 
-export function isKnownEntryName(name: string): boolean {
+export function isContentEntryName(name: string): boolean {
   return (
-    name === MANIFEST_ENTRY_NAME ||
     findEntryTable(name) !== undefined ||
     PHOTO_PATH_PATTERN.test(name) ||
     FILM_PATH_PATTERN.test(name)

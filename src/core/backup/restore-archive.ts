@@ -2,8 +2,9 @@ import { refreshFlightRoute } from "@/core/flights/refresh-route";
 import { getEntitlement } from "@/core/settings/entitlement";
 import { removeUnreferencedFiles, TEMPORARY_DIRECTORY } from "@/core/storage/app-files";
 import type { Database } from "@/db/database";
-import { insertJsonRows, isConstraintError } from "@/db/queries/archive";
+import { ARCHIVED_TABLES, isConstraintError } from "@/db/queries/archive";
 import { updateFlightRecord } from "@/db/queries/flights";
+import { insertJsonRows } from "@/db/queries/json-rows";
 import { upsertEntitlement } from "@/db/queries/settings";
 import { runInTransaction } from "@/db/queries/transaction";
 import type { FileStore } from "@/services/file-store";
@@ -28,7 +29,7 @@ function readFileSync(fileStore: FileStore, path: string): Uint8Array {
 function writeRows(database: Database, fileStore: FileStore, staged: StagedArchive): void {
   const { manifest, plan, pages } = staged;
   for (const { tableName, path } of pages) {
-    insertJsonRows(database, tableName, readFileSync(fileStore, path));
+    insertJsonRows(database, ARCHIVED_TABLES[tableName], readFileSync(fileStore, path));
   }
   for (const flightId of plan.newPathFlightIds) {
     updateFlightRecord(database, flightId, { hasUsedRegistration: true });

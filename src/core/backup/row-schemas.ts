@@ -50,7 +50,17 @@ const COLUMN_RULES: ColumnRules = {
     durationMin: z.int().min(0),
   },
   flightRoutes: { vertices },
-  recordings: { id, startedAt: instant, endedAt: instant, pointCount: amount, lengthKm: amount },
+  recordings: {
+    id,
+    startedAt: instant,
+    endedAt: instant,
+    pointCount: amount,
+    lengthKm: amount,
+    // Read only while a recording runs, and a restored one never does.
+    lastFix: z.json(),
+    filterState: z.json(),
+    landingState: z.json(),
+  },
   routePoints: { ...position, t: epochMs },
   photos: {
     ...position,

@@ -92,13 +92,6 @@ async function writeArchive(
   assertZipLimits(mediaBytes, paths.length);
   assertFreeSpace(fileStore, mediaBytes + rowCount * TYPICAL_ROW_BYTES);
 
-  const manifest: Manifest = {
-    format: ARCHIVE_FORMAT,
-    version: ARCHIVE_VERSION,
-    createdAt: toIsoInstant(clock.now()),
-    freeUsed: getEntitlement(database).freeUsed,
-  };
-  zip.addJson(MANIFEST_ENTRY_NAME, manifest);
   const advance = createProgress(mediaBytes + rowCount * WORK_PER_ROW, options);
   const filmIds = options.includesFilms ? films.ids : new Set<string>();
   const filters = createRowFilters(database, photos.ids, filmIds);
@@ -107,6 +100,15 @@ async function writeArchive(
     const reader = fileStore.openReader(path);
     await zip.addFile(path, reader, advance).finally(() => reader.close());
   }
+
+  const manifest: Manifest = {
+    format: ARCHIVE_FORMAT,
+    version: ARCHIVE_VERSION,
+    createdAt: toIsoInstant(clock.now()),
+    freeUsed: getEntitlement(database).freeUsed,
+    entryCount: zip.getEntryCount(),
+  };
+  zip.addJson(MANIFEST_ENTRY_NAME, manifest);
   zip.finish();
 }
 

@@ -1,11 +1,12 @@
 import { TABLE_NAMES, type TableName } from "@/db/queries/archive";
+import { encodeJson } from "@/db/queries/json-rows";
 import type { FileReader, FileStore } from "@/services/file-store";
 import type { Services } from "@/services/services";
 
 import {
   createInvalidArchiveError,
   findEntryTable,
-  isKnownEntryName,
+  isContentEntryName,
   MANIFEST_ENTRY_NAME,
   parseManifest,
   validateArchiveValue,
@@ -81,7 +82,7 @@ async function stageTable<Name extends TableName>(
     const rows = validateArchiveValue(schema, readJsonEntry(reader, entry));
     const newRows = mergeRow ? rows.map((row) => mergeRow(row)).filter(Boolean) : rows;
     const path = `${directory}/page-${staged.pages.length}`;
-    fileStore.writeBytes(path, new TextEncoder().encode(JSON.stringify(newRows)));
+    fileStore.writeBytes(path, encodeJson(newRows));
     staged.pages.push({ tableName, path });
     await advance(getEntryWork(entry));
   }
@@ -112,6 +113,20 @@ async function stageFiles(context: StagingContext): Promise<void> {
   }
 }
 
+/** The manifest, and every other entry by name. */
+function readDirectory(reader: FileReader): { manifest: Manifest; entries: Map<string, ZipEntry> } {
+  const entries = new Map(listZipEntries(reader).map((entry) => [entry.name, entry]));
+  // The version comes first, because a newer archive may have entries that this app does not know.
+  const manifest = parseManifest(readJsonEntry(reader, getEntry(entries, MANIFEST_ENTRY_NAME)));
+  entries.delete(MANIFEST_ENTRY_NAME);
+  const unknownName = [...entries.keys()].find((name) => !isContentEntryName(name));
+  if (unknownName !== undefined) throw createInvalidArchiveError(`Unexpected entry=${unknownName}`);
+  if (entries.size !== manifest.entryCount) {
+    throw createInvalidArchiveError(`Found ${entries.size} of entryCount=${manifest.entryCount}`);
+  }
+  return { manifest, entries };
+}
+
 /** Validates the archive and writes only inside `directory`, under names of its own. */
 export async function stageArchive(
   services: Pick<Services, "database" | "fileStore" | "createId">,
@@ -120,13 +135,8 @@ export async function stageArchive(
   options: ArchiveTaskOptions,
 ): Promise<StagedArchive> {
   const { fileStore } = services;
-  const entryList = listZipEntries(reader);
-  const entries = new Map(entryList.map((entry) => [entry.name, entry]));
-  // The version comes first, because a newer archive may have entries that this app does not know.
-  const manifest = parseManifest(readJsonEntry(reader, getEntry(entries, MANIFEST_ENTRY_NAME)));
-  const unknownEntry = entryList.find(({ name }) => !isKnownEntryName(name));
-  if (unknownEntry) throw createInvalidArchiveError(`Unexpected entry=${unknownEntry.name}`);
-
+  const { manifest, entries } = readDirectory(reader);
+  const entryList = [...entries.values()];
   const dataEntries = entryList.filter(({ name }) => findEntryTable(name));
   // Rows are stored twice: staged, and in the database.
   assertFreeSpace(fileStore, 2 * dataEntries.reduce((total, { size }) => total + size, 0));

@@ -1,6 +1,7 @@
 import { Zip, ZipDeflate, ZipPassThrough } from "fflate";
 
 import { AppError } from "@/core/app-error";
+import { encodeJson } from "@/db/queries/json-rows";
 import type { FileReader, FileWriter } from "@/services/file-store";
 
 import type { AdvanceProgress } from "./archive-progress";
@@ -10,6 +11,7 @@ export interface ZipWriter {
   addJson(name: string, value: unknown): void;
   /** Copies without compression, because photos and films are compressed already. */
   addFile(name: string, reader: FileReader, advance: AdvanceProgress): Promise<void>;
+  getEntryCount(): number;
   finish(): void;
 }
 
@@ -52,8 +54,7 @@ export function createZipWriter(writer: FileWriter): ZipWriter {
 
   return {
     addJson(name, value) {
-      const bytes = new TextEncoder().encode(JSON.stringify(value));
-      addEntry(new ZipDeflate(name, { level: 1 })).push(bytes, true);
+      addEntry(new ZipDeflate(name, { level: 1 })).push(encodeJson(value), true);
       writePendingChunks();
     },
 
@@ -68,6 +69,8 @@ export function createZipWriter(writer: FileWriter): ZipWriter {
       entry.push(new Uint8Array(), true);
       writePendingChunks();
     },
+
+    getEntryCount: () => entryCount,
 
     finish() {
       zip.end();

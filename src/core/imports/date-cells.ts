@@ -1,5 +1,6 @@
 import { AppError } from "@/core/app-error";
-import { isCalendarDate } from "@/core/time/local-time";
+import { DAY_MS, SECOND_MS } from "@/core/time/durations";
+import { isCalendarDate, toIsoInstant } from "@/core/time/local-time";
 
 import { SkippedRowError } from "./log-format";
 import type { DateOrder, LogRow } from "./log-row";
@@ -21,6 +22,9 @@ const EITHER_ORDER_PATTERN = /^(\d{1,2})(?:\/|-(?=\d+-\d{4}))(\d{1,2})[-/](\d{4}
 const DAY_AND_MONTH_NAME_PATTERN = /^(\d{1,2})[ -]([a-z]{3})[a-z]*[ -](\d{4}|\d{2})$/i;
 const MONTH_NAME_AND_DAY_PATTERN = /^([a-z]{3})[a-z]* (\d{1,2}),? (\d{4})$/i;
 const MONTH_NAMES = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
+/** A spreadsheet's count of days, with the time as its fraction. Five digits start in 1927. */
+const SERIAL_DATE_PATTERN = /^\d{5}([.,]\d+)?$/;
+const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 /** A two-digit year below this is in the 2000s. */
 const CENTURY_PIVOT = 45;
 
@@ -86,8 +90,16 @@ function parseTimeOfDay(text: string, column: string): string {
   return time;
 }
 
+function expandSerialDate(text: string): string {
+  if (!SERIAL_DATE_PATTERN.test(text)) return text;
+  const dayCount = Number(text.replace(",", "."));
+  const elapsedMs = Math.round((dayCount * DAY_MS) / SECOND_MS) * SECOND_MS;
+  return toIsoInstant(SERIAL_EPOCH_MS + elapsedMs).slice(0, Number.isInteger(dayCount) ? 10 : 19);
+}
+
 export function readDateTime(row: LogRow, column: string): DateTimeCell {
-  const [, dateText, timeText, utcOffset] = DATE_TIME_PATTERN.exec(row.getCell(column)) ?? [];
+  const text = expandSerialDate(row.getCell(column));
+  const [, dateText, timeText, utcOffset] = DATE_TIME_PATTERN.exec(text) ?? [];
   const date = dateText ? parseDate(dateText, row) : null;
   if (date === null) throw new SkippedRowError("invalid_date", column);
   const time = timeText && isCalendarDate(date) ? parseTimeOfDay(timeText, column) : null;

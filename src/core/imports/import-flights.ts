@@ -2,9 +2,7 @@ import { listFlights } from "@/core/flights/read-flights";
 import { buildFlightRecord, getInputAirports } from "@/core/flights/save-flight";
 import { toIsoInstant } from "@/core/time/local-time";
 import type { Database } from "@/db/database";
-import { insertAirports } from "@/db/queries/airports";
-import { insertFlights } from "@/db/queries/imports";
-import { runInTransaction } from "@/db/queries/transaction";
+import { insertImportedFlights } from "@/db/queries/imports";
 import type { Services } from "@/services/services";
 
 import { findDuplicates } from "./match-flights";
@@ -34,9 +32,6 @@ export function importFlights(
   const airportsById = new Map(
     newFlights.flatMap(getInputAirports).map((airport) => [airport.id, airport]),
   );
-  runInTransaction(database, (transaction) => {
-    insertAirports(transaction, [...airportsById.values()]);
-    insertFlights(transaction, records);
-  });
+  insertImportedFlights(database, records, [...airportsById.values()]);
   return records.length;
 }

@@ -1,5 +1,4 @@
 import { count, getTableColumns, gt, sql } from "drizzle-orm";
-import { toSnakeCase } from "drizzle-orm/casing";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import type { Database } from "@/db/database";
@@ -28,19 +27,10 @@ export type TableRow<Name extends TableName> = (typeof ARCHIVED_TABLES)[Name]["$
 
 export const TABLE_NAMES = Object.keys(ARCHIVED_TABLES) as TableName[];
 
-/** The working state of a running recording, which a restore does not continue. */
-const OMITTED_COLUMNS = new Set<SQLiteColumn>([
-  recordings.lastFix,
-  recordings.filterState,
-  recordings.landingState,
-]);
-
 /** By property name. */
 export function getArchivedColumns(name: TableName): [string, SQLiteColumn][] {
   const table: SQLiteTable = ARCHIVED_TABLES[name];
-  return Object.entries(getTableColumns(table)).filter(
-    ([, column]) => !OMITTED_COLUMNS.has(column),
-  );
+  return Object.entries(getTableColumns(table));
 }
 
 export function countRows(database: Database, name: TableName): number {
@@ -64,7 +54,7 @@ export function* selectPages<Name extends TableName>(
 ): Generator<TableRow<Name>[]> {
   const table: SQLiteTable = ARCHIVED_TABLES[name];
   const rowId = sql<number>`rowid`;
-  const selection = { rowId, row: Object.fromEntries(getArchivedColumns(name)) };
+  const selection = { rowId, row: getTableColumns(table) };
   let lastRowId = 0;
   for (;;) {
     const query = database.select(selection).from(table).where(gt(rowId, lastRowId));
@@ -73,19 +63,6 @@ export function* selectPages<Name extends TableName>(
     lastRowId = page[page.length - 1].rowId;
     yield page.map(({ row }) => row as TableRow<Name>);
   }
-}
-
-/**
- * Inserts `json`, an array of rows as UTF-8, and keeps every row that already exists. SQLite does
- * the parsing, so that the transaction of a restore with a million route points stays short.
- */
-export function insertJsonRows(database: Database, name: TableName, json: Uint8Array): void {
-  const columns = getArchivedColumns(name);
-  const columnNames = columns.map(([key]) => sql.identifier(toSnakeCase(key)));
-  const values = columns.map(([key]) => sql`value ->> ${key}`);
-  database.run(sql`
-    INSERT OR IGNORE INTO ${ARCHIVED_TABLES[name]} (${sql.join(columnNames, sql`, `)})
-    SELECT ${sql.join(values, sql`, `)} FROM json_each(CAST(${json} AS TEXT))`);
 }
 
 export function isConstraintError(error: unknown): boolean {
