@@ -20,7 +20,7 @@ float getDither(float2 point) {
 }
 
 // Light scattered along a ray. density is 0 for no air and 1 for a ray that grazes the ground.
-float3 getAirLight(float density, float sunSine, float3 ray) {
+float3 getAirLight(float density, float sunSine, float sunAlignment) {
   float daylight = smoothstep(-0.26, 0.3, sunSine);
   float dense = density * density;
   float3 light = mix(float3(0.07, 0.15, 0.36), float3(0.2, 0.47, 1.0), daylight) * density
@@ -28,7 +28,7 @@ float3 getAirLight(float density, float sunSine, float3 ray) {
 
   // Air reddens where the sun is low, and most of all toward the sun.
   float twilight = saturate(1.0 - abs(sunSine - 0.04) * 2.9);
-  float forwardScatter = saturate(dot(ray, sun) * 0.8 + 0.3);
+  float forwardScatter = saturate(sunAlignment * 0.8 + 0.3);
   float warmth = twilight * (0.3 * twilight + 1.1 * forwardScatter * forwardScatter);
   return light + (float3(0.55, 0.08, -0.62) * dense + float3(0.3, 0.07, -0.04) * density) * warmth;
 }
@@ -43,7 +43,7 @@ half4 main(float2 point) {
   float3 closest = eye - dot(eye, ray) * ray;
   float height = saturate((length(closest) - 1.0) / atmosphereHeight);
   float density = (0.5 * exp(-height * 14.0) + 0.5 * exp(-height * 3.4)) * (1.0 - height * height);
-  float3 light = getAirLight(density, dot(closest, sun), ray);
+  float3 light = getAirLight(density, dot(closest, sun), dot(ray, sun));
   return half4(max(light + getDither(point), 0.0), 1.0);
 }
 `;
@@ -73,12 +73,22 @@ const float DETAIL_MEAN_LIGHT = 0.08;
 const float COAST_BAND = 0.15;
 const float TERRAIN_TEXEL_SIZE = 2.0 * PI / 4096.0;
 
+// Longitude and southward latitude, within 130 m. One polynomial on half angles (Abramowitz and
+// Stegun 4.4.47) needs none of the range reduction of two calls to atan.
+float2 getAngles(float3 normal) {
+  float radius = length(normal.xy) + 1e-7;
+  float2 t = normal.xz / float2(radius + abs(normal.y), radius + 1.0);
+  float2 s = t * t;
+  float2 angles = t * (-1.999732 + s * (0.660599 + s * (-0.360282 + s * (0.170266 - s * 0.0416473))));
+  return float2((angles.x + PI / 2.0) * (normal.y < 0.0 ? -1.0 : 1.0), angles.y);
+}
+
 float getLandCoverage(float2 angles, float coast, float roughness, float footprint) {
   float blur = min(0.07 * footprint / TERRAIN_TEXEL_SIZE, COAST_BAND);
   float land = saturate(0.5 + 0.5 * (coast + roughness * 0.05) / blur);
   float2 maskPoint = (angles - maskCenter) * maskScale;
   float weight = maskStrength * saturate((0.5 - max(abs(maskPoint.x), abs(maskPoint.y))) * 10.0);
-  if (weight > 0.0) {
+  if (weight > 0.0 && abs(coast) < COAST_BAND - 0.004) {
     float edge = maskImage.eval(maskPoint + 0.5).a - 0.5 + roughness * 0.5;
     float maskBlur = min(0.7 * footprint / maskTexelSize, 0.3);
     land = mix(land, saturate(0.5 + 0.5 * edge / maskBlur), weight);
@@ -101,8 +111,8 @@ float3 getWaterColor(float coast, float2 detail) {
   return color * (1.0 + detail.y * 0.07) + float3(0.035, 0.13, 0.075) * (shore * shore);
 }
 
-float3 getGlint(float3 normal, float3 ray, float sunSine, float viewCosine, float ripple) {
-  float alignment = dot(normal, normalize(sun - ray));
+float3 getGlint(float sunAlignment, float sunSine, float viewCosine, float ripple) {
+  float alignment = min((sunSine + viewCosine) * inversesqrt(2.0001 - 2.0 * sunAlignment), 1.0);
   float lobe = 1.0 / (1.0 + (1.0 - alignment) * (12.0 + 50.0 * viewCosine));
   float strength = lobe * lobe * (0.62 - 0.44 * viewCosine) * (1.0 + ripple * 0.3);
   float3 tint = mix(float3(1.6, 0.78, 0.16), float3(0.72, 0.76, 0.66), saturate(sunSine * 1.8));
@@ -127,10 +137,11 @@ half4 main(float2 point) {
   float3 normal = eye + range * ray;
   float footprint = range * pixelAngle * inversesqrt(viewCosine + 0.02);
   float sunSine = dot(normal, sun);
+  float sunAlignment = dot(ray, sun);
 
-  // The axes are turned to the camera's meridian, which keeps the jump of atan, and the mipmap seam
+  // The axes are turned to the camera's meridian, which keeps the jump in longitude, and the mipmap seam
   // that it causes, on the far side.
-  float2 angles = float2(atan(normal.y, normal.x), -atan(normal.z, length(normal.xy)));
+  float2 angles = getAngles(normal);
   float2 uv = angles * float2(0.5 / PI, 1.0 / PI) + float2(longitudeOffset, 0.5);
 
   // An approximate Mercator projection keeps the tile's features round at high latitudes.
@@ -159,7 +170,7 @@ half4 main(float2 point) {
   float daylight = smoothstep(-0.12, 0.2, sunSine);
   float3 sunColor = mix(float3(1.3, 0.84, 0.52), float3(1.02, 1.0, 0.98), smoothstep(-0.02, 0.3, sunSine));
   float3 color = albedo * sunColor * (daylight * (0.84 + 0.22 * sunSine));
-  color += getGlint(normal, ray, sunSine, viewCosine, detail.y) * ((1.0 - land) * (1.0 - cloud));
+  color += getGlint(sunAlignment, sunSine, viewCosine, detail.y) * ((1.0 - land) * (1.0 - cloud));
 
   if (hasNight > 0.0) {
     float luminance = dot(albedo, float3(0.35, 0.55, 0.1));
@@ -173,7 +184,7 @@ half4 main(float2 point) {
 
   float grazing = 1.0 - viewCosine;
   float haze = grazing * grazing * grazing * 0.45 + 0.0165 / (viewCosine + 0.03);
-  color = color * (1.0 - haze) + getAirLight(haze, sunSine, ray);
+  color = color * (1.0 - haze) + getAirLight(haze, sunSine, sunAlignment);
 
   if (routeOpacity > 0.0) {
     float4 route = routeImage.eval(uv) * (routeOpacity * saturate(viewCosine * 5.0));

@@ -28,7 +28,9 @@ export interface Earth {
   groundEffect: SkRuntimeEffect;
   skyEffect: SkRuntimeEffect;
   /** Day, lights with clouds, terrain and detail, in the order of the ground shader's children. */
-  imageShaders: SkShader[];
+  farImageShaders: SkShader[];
+  /** The same for views that magnify the imagery, which need not read mipmaps of the lights. */
+  nearImageShaders: SkShader[];
   /** Stands in for an absent child of the ground shader. */
   emptyShader: SkShader;
   stars: number[];
@@ -71,15 +73,14 @@ async function createEarth(quality: EarthQuality): Promise<Earth> {
     loadImage(detailAsset),
   ]);
   const mipmapped = { ...MAP_SAMPLING, mipmap: MipmapMode.Linear };
+  const dayShader = createImageShader(day);
+  const terrainShader = createImageShader(terrain);
+  const detailShader = createImageShader(detail, { ...mipmapped, tileY: TileMode.Repeat });
   return {
     groundEffect: compileEffect(GROUND_SOURCE),
     skyEffect: compileEffect(SKY_SOURCE),
-    imageShaders: [
-      createImageShader(day),
-      createImageShader(lights, mipmapped),
-      createImageShader(terrain),
-      createImageShader(detail, { ...mipmapped, tileY: TileMode.Repeat }),
-    ],
+    farImageShaders: [dayShader, createImageShader(lights, mipmapped), terrainShader, detailShader],
+    nearImageShaders: [dayShader, createImageShader(lights), terrainShader, detailShader],
     emptyShader: Skia.Shader.MakeColor(Skia.Color("transparent")),
     stars: createStars(),
     textureByteCount:

@@ -7,12 +7,10 @@ import {
   type SkPoint,
 } from "@shopify/react-native-skia";
 
-import { projectPosition, type Projection } from "@/core/geo/camera";
-import { addVectors, getDotProduct, scaleVector, type Vector3 } from "@/core/geo/vector";
+import type { Projection } from "@/core/geo/camera";
+import { getDotProduct, type Vector3 } from "@/core/geo/vector";
 
-const STAR_COUNT = 3000;
-/** In Earth radii: far enough that every star is behind the Earth. */
-const SKY_DISTANCE = 1000;
+const STAR_COUNT = 2000;
 /** Diameters are fractions of the viewport's width. */
 const STAR_CLASSES = [
   { color: "rgba(176, 196, 255, 0.34)", diameter: 0.0019 },
@@ -40,11 +38,31 @@ export function createStars(): number[] {
   return stars;
 }
 
-function projectDirection(projection: Projection, direction: Vector3): SkPoint | null {
+/** The stars in the viewport that the Earth does not cover, by class. */
+function projectStars(stars: readonly number[], projection: Projection): SkPoint[][] {
   "worklet";
-  const position = addVectors(projection.position, scaleVector(direction, SKY_DISTANCE));
-  const point = projectPosition(projection, position);
-  return point.isVisible ? point : null;
+  // Scalar arithmetic, because this runs for every star of every frame.
+  const { width, height, centerX, centerY, focalLength, position, right, up } = projection;
+  const [forwardX, forwardY, forwardZ] = projection.forward;
+  const cornerDistance = Math.hypot(width / 2, Math.max(centerY, height - centerY));
+  const minDepth = focalLength / Math.hypot(focalLength, cornerDistance);
+  const limbRange = Math.sqrt(getDotProduct(position, position) - 1);
+
+  const pointsByClass: SkPoint[][] = [[], [], []];
+  for (let offset = 0; offset < stars.length; offset += 3) {
+    const x = stars[offset];
+    const y = stars[offset + 1];
+    const z = stars[offset + 2];
+    const depth = x * forwardX + y * forwardY + z * forwardZ;
+    if (depth < minDepth || x * position[0] + y * position[1] + z * position[2] < -limbRange)
+      continue;
+    const screenX = centerX + ((x * right[0] + y * right[1] + z * right[2]) * focalLength) / depth;
+    if (screenX < 0 || screenX > width) continue;
+    const screenY = centerY - ((x * up[0] + y * up[1] + z * up[2]) * focalLength) / depth;
+    const rank = (offset / 3) % 20;
+    pointsByClass[rank === 0 ? 2 : rank < 6 ? 1 : 0].push({ x: screenX, y: screenY });
+  }
+  return pointsByClass;
 }
 
 export function drawStars(
@@ -53,28 +71,12 @@ export function drawStars(
   projection: Projection,
 ): void {
   "worklet";
-  const { width, height, centerY, focalLength } = projection;
-  const [forwardX, forwardY, forwardZ] = projection.forward;
-  const cornerDistance = Math.hypot(width / 2, Math.max(centerY, height - centerY));
-  const minCosine = focalLength / Math.hypot(focalLength, cornerDistance);
-
-  const pointsByClass: SkPoint[][] = [[], [], []];
-  for (let offset = 0; offset < stars.length; offset += 3) {
-    const x = stars[offset];
-    const y = stars[offset + 1];
-    const z = stars[offset + 2];
-    if (x * forwardX + y * forwardY + z * forwardZ < minCosine) continue;
-    const point = projectDirection(projection, [x, y, z]);
-    const rank = (offset / 3) % 20;
-    if (point) pointsByClass[rank === 0 ? 2 : rank < 6 ? 1 : 0].push(point);
-  }
-
   const paint = Skia.Paint();
   paint.setStrokeCap(StrokeCap.Round);
-  pointsByClass.forEach((points, index) => {
+  projectStars(stars, projection).forEach((points, index) => {
     if (points.length === 0) return;
     paint.setColor(Skia.Color(STAR_CLASSES[index].color));
-    paint.setStrokeWidth(STAR_CLASSES[index].diameter * width);
+    paint.setStrokeWidth(STAR_CLASSES[index].diameter * projection.width);
     canvas.drawPoints(PointMode.Points, points, paint);
   });
   paint.dispose();
