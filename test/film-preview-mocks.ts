@@ -2,7 +2,6 @@ import type { FilmFlight, FilmOptions } from "@/core/films/timeline/film-input";
 
 // Jest loads no bundled imagery or fonts, and a frame on the CPU takes seconds.
 jest.mock("@/render/film/draw-film-frame", () => ({ drawFilmFrame: jest.fn() }));
-jest.mock("@/render/aircraft/draw-aircraft-thumbnail", () => ({ drawAircraftThumbnail() {} }));
 jest.mock("@/render/film/load-film", () => ({
   loadFilm: jest.fn(
     async (
@@ -14,7 +13,11 @@ jest.mock("@/render/film/load-film", () => ({
       for (const { id } of flights.flatMap((flight) => flight.photos)) {
         await readPhoto(id).catch(() => skippedPhotoIds.push(id));
       }
-      const legs = flights.map((flight) => ({ flight }));
+      const legs = flights.map((flight, index) => ({
+        flight,
+        startSec: 4 * index,
+        endSec: 4 * (index + 1),
+      }));
       const timeline = { legs, lengthSec: options.lengthSec, posterTimeSec: 6 };
       return { timeline, skippedPhotoIds, dispose: jest.fn() };
     },

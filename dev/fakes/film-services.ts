@@ -11,7 +11,7 @@ import { createPlaceholderMedia, type FilmMedia } from "./film-media";
 
 const PICKED_PHOTO_COUNT = 4;
 const STALLED_FRACTION = 0.42;
-const STALL_DELAY_MS = 1000;
+const STALL_DELAY_MS = 4000;
 
 /** "draft" encodes one small frame per second, for machines on which WebGL runs in software. */
 export const encoderCondition = defineCondition("encoder", "Film encoder", [

@@ -21,16 +21,15 @@ async function getBox(
   return box;
 }
 
-/** Waits until the preview and every aircraft thumbnail are there. */
+/** Waits until the preview has loaded. */
 export async function openComposer(app: AppPage, flightId: string): Promise<void> {
   await app.navigate(`/films/new?flightIds=${flightId}`);
   await app.page.getByRole("slider").waitFor();
-  await app.page.getByRole("radio").locator("img").nth(13).waitFor({ state: "attached" });
 }
 
 /** Taps the scrubber at `fraction` of the film. */
 export async function seekFilm(app: AppPage, fraction: number): Promise<void> {
-  const track = app.page.getByRole("slider").locator("> div").first();
+  const track = app.page.getByTestId("scrubber-track");
   const { width, height } = await getBox(track);
   await track.click({ position: { x: width * fraction, y: height / 2 } });
 }

@@ -56,6 +56,12 @@ describe("the photo picker", () => {
     expect(await photoPicker.pickPhotos(30)).toEqual([]);
   });
 
+  test("reports a selection that the system cannot read", async () => {
+    const { photoPicker } = setUpServices();
+    jest.mocked(launchImageLibraryAsync).mockRejectedValue(new Error("Not downloaded"));
+    await expect(photoPicker.pickPhotos(30)).rejects.toMatchObject({ code: "photo_unreadable" });
+  });
+
   test("stores a HEIC photo as JPEG", async () => {
     const { photoPicker, fileStore, image } = setUpServices();
     const [photo] = await photoPicker.pickPhotos(30);

@@ -7,8 +7,18 @@ import { SECOND_MS } from "@/core/time/durations";
 import type { Playback } from "./use-film-playback";
 import { useIsGlobeActive } from "./use-globe-activity";
 
-/** The clock of the composer's preview. It loops on the UI thread, and rests while `isSuspended`. */
-export function usePreviewPlayback(timeline: FilmTimeline, isSuspended: boolean): Playback {
+export interface PreviewOptions {
+  /** Holds the picture still, so that an export has the GPU. */
+  isSuspended: boolean;
+  /** A change moves the clock to the middle of this leg. */
+  selectedLegIndex: number | null;
+}
+
+/** The clock of the composer's preview. It loops on the UI thread. */
+export function usePreviewPlayback(
+  timeline: FilmTimeline,
+  { isSuspended, selectedLegIndex }: PreviewOptions,
+): Playback {
   const { lengthSec, posterTimeSec } = timeline;
   const isVisible = useIsGlobeActive();
   const [isPaused, setIsPaused] = useState(useReducedMotion());
@@ -28,6 +38,12 @@ export function usePreviewPlayback(timeline: FilmTimeline, isSuspended: boolean)
     previousLengthSec.current = lengthSec;
     if (scale !== 1) timeSec.set(timeSec.get() * scale);
   }, [lengthSec, timeSec]);
+
+  const selectedLeg = selectedLegIndex === null ? null : timeline.legs[selectedLegIndex];
+  const legMiddleSec = selectedLeg && (selectedLeg.startSec + selectedLeg.endSec) / 2;
+  useEffect(() => {
+    if (legMiddleSec !== null) timeSec.set(legMiddleSec);
+  }, [legMiddleSec, timeSec]);
 
   return {
     timeSec,

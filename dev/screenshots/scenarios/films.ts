@@ -17,6 +17,7 @@ export const composer: Scenario = async (app, capture) => {
   await capture("film-composer-no-photos");
   await app.setCondition("photoPicker", "damaged");
   await app.pressButton(/Add photos/);
+  await app.page.getByRole("radio", { name: "30 s" }).click();
   await app.page.getByText("the film skips it").scrollIntoViewIfNeeded();
   await capture("film-composer-damaged-photo");
 };

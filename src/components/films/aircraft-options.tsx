@@ -1,5 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import { PressableArea } from "@/components/ui/pressable-area";
@@ -15,13 +15,13 @@ import { formatCodePair } from "@/utils/film-text";
 
 import { AircraftPicker } from "./aircraft-picker";
 
-interface LegTabsProps {
+interface LegSelectionProps {
   flights: readonly FilmFlight[];
   selectedIndex: number;
   onSelect: (legIndex: number) => void;
 }
 
-function LegTabs({ flights, selectedIndex, onSelect }: LegTabsProps): ReactNode {
+function LegTabs({ flights, selectedIndex, onSelect }: LegSelectionProps): ReactNode {
   const { t } = useLingui();
   return (
     <ScrollView
@@ -52,18 +52,16 @@ function LegTabs({ flights, selectedIndex, onSelect }: LegTabsProps): ReactNode 
 }
 
 /** Each flight has its own model, which is saved on the flight. */
-export function AircraftOptions({ flights }: { flights: readonly FilmFlight[] }): ReactNode {
+export function AircraftOptions(props: LegSelectionProps): ReactNode {
+  const { flights, selectedIndex } = props;
   const { database } = useServices();
-  const [legIndex, setLegIndex] = useState(0);
-  const flight = flights[legIndex];
+  const flight = flights[selectedIndex];
   const saveModel = useAction((modelId: AircraftModelId) =>
     saveAircraftModel(database, flight.id, modelId),
   );
   return (
     <View>
-      {flights.length > 1 && (
-        <LegTabs flights={flights} selectedIndex={legIndex} onSelect={setLegIndex} />
-      )}
+      {flights.length > 1 && <LegTabs {...props} />}
       <AircraftPicker
         key={flight.id}
         value={selectAircraftModel(flight)}

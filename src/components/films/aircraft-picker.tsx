@@ -11,9 +11,11 @@ import {
   AIRCRAFT_MODEL_NAMES,
   type AircraftModelId,
 } from "@/core/aircraft/aircraft-model";
-import { AIRCRAFT_THUMBNAIL_SIZE, useAircraftThumbnails } from "@/hooks/use-aircraft-thumbnails";
 import { cn } from "@/utils/cn";
 
+import { AIRCRAFT_THUMBNAILS } from "./aircraft-thumbnails";
+
+const THUMBNAIL_SIZE = { width: 88, height: 52 };
 const CELL_WIDTH = 104;
 const CELL_GAP = 8;
 const MARGIN = 16;
@@ -27,7 +29,6 @@ interface AircraftPickerProps {
 export function AircraftPicker({ value, onChange }: AircraftPickerProps): ReactNode {
   const { t } = useLingui();
   const { width: screenWidth } = useWindowDimensions();
-  const thumbnailUris = useAircraftThumbnails(value);
   const scrollRef = useRef<ScrollView>(null);
   const cellLeft = MARGIN + AIRCRAFT_MODEL_IDS.indexOf(value) * (CELL_WIDTH + CELL_GAP);
   const centeredOffset = Math.max(0, cellLeft - (screenWidth - CELL_WIDTH) / 2);
@@ -60,7 +61,7 @@ export function AircraftPicker({ value, onChange }: AircraftPickerProps): ReactN
           )}
           style={{ width: CELL_WIDTH, borderCurve: "continuous" }}
         >
-          <Image source={thumbnailUris[modelId]} transition={150} style={AIRCRAFT_THUMBNAIL_SIZE} />
+          <Image source={AIRCRAFT_THUMBNAILS[modelId]} style={THUMBNAIL_SIZE} />
           <Text
             variant="caption"
             maxFontSizeMultiplier={1.3}

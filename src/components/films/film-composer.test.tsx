@@ -28,7 +28,7 @@ async function startStalledRender() {
   const context = await openComposer();
   encoderCondition.set("stalled");
   await pressButton("Render");
-  await screen.findByText("42%", {}, { timeout: 3000 });
+  await screen.findByText("1%");
   return context;
 }
 
@@ -140,4 +140,26 @@ test("low storage shows Not enough space", async () => {
 test("a link to a deleted flight says so", async () => {
   await renderApp(await createTestServices(), "/films/new?flightIds=unknown");
   expect(await screen.findByText("Flight not found")).toBeOnTheScreen();
+});
+
+describe("a journey", () => {
+  async function selectSecondLeg() {
+    const services = await createTestServices();
+    const flightIds = [addSampleFlight(services), addSampleFlight(services, { route: "JFK-LHR" })];
+    await renderApp(services, `/films/new?flightIds=${flightIds.join(",")}`);
+    await pressButton("Pause");
+    fireEvent.press(screen.getByRole("tab", { name: "JFK–LHR" }));
+    return () => flightIds.map((id) => getFlight(services.database, id).aircraftModelId);
+  }
+
+  test("saves the model on the selected flight only", async () => {
+    const listSavedModels = await selectSecondLeg();
+    fireEvent.press(screen.getByRole("radio", { name: "Airbus A380" }));
+    await waitFor(() => expect(listSavedModels()).toEqual([null, "a380"]));
+  });
+
+  test("shows the selected flight in the preview", async () => {
+    await selectSecondLeg();
+    expect(await screen.findByText("0:06")).toBeOnTheScreen();
+  });
 });

@@ -41,6 +41,7 @@ export function FilmComposer({ flights, initialLengthSec }: FilmComposerProps): 
   const { t } = useLingui();
   const [lengthSec, setLengthSec] = useState(initialLengthSec);
   const [includesPhotos, setIncludesPhotos] = useState(true);
+  const [selectedLegIndex, setSelectedLegIndex] = useState<number | null>(null);
   const options = { lengthSec, includesPhotos, units: useUnits() };
   const load = useLoadedFilm(flights, options);
   const { start, cancel, progress, error, readyFilmId } = useFilmRender();
@@ -51,7 +52,24 @@ export function FilmComposer({ flights, initialLengthSec }: FilmComposerProps): 
   ) : (
     <>
       {error && <RenderFailure error={error} />}
-      <Button label={t`Render`} icon={IconMovie} onPress={() => start(flightIds, options)} />
+      <View className="flex-row gap-3">
+        <SegmentedControl
+          label={t`Length`}
+          options={FILM_LENGTHS_SEC.map((seconds) => ({
+            value: seconds,
+            label: t`${seconds} s`,
+          }))}
+          value={lengthSec}
+          onChange={setLengthSec}
+          className="flex-1"
+        />
+        <Button
+          label={t`Render`}
+          icon={IconMovie}
+          className="px-4"
+          onPress={() => start(flightIds, options)}
+        />
+      </View>
     </>
   );
 
@@ -63,20 +81,19 @@ export function FilmComposer({ flights, initialLengthSec }: FilmComposerProps): 
       />
       {readyFilmId && <Redirect href={`/films/${readyFilmId}`} />}
       <View className="-mt-3 gap-4">
-        <FilmPreview {...load} isSuspended={progress !== null} />
+        <FilmPreview
+          {...load}
+          selectedLegIndex={selectedLegIndex}
+          isSuspended={progress !== null}
+        />
         {progress ? (
           <RenderProgressCard {...progress} />
         ) : (
           <View className="gap-3">
-            <AircraftOptions flights={flights} />
-            <SegmentedControl
-              label={t`Length`}
-              options={FILM_LENGTHS_SEC.map((seconds) => ({
-                value: seconds,
-                label: t`${seconds} s`,
-              }))}
-              value={lengthSec}
-              onChange={setLengthSec}
+            <AircraftOptions
+              flights={flights}
+              selectedIndex={selectedLegIndex ?? 0}
+              onSelect={setSelectedLegIndex}
             />
             <PhotoOptions
               flights={flights}

@@ -12,7 +12,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Text } from "@/components/ui/text";
 import type { ReadyFilm } from "@/core/films/film";
 import { shareFilm } from "@/core/films/share-film";
 import { FILM_HEIGHT_PX, FILM_WIDTH_PX } from "@/core/films/timeline/film-input";
@@ -31,9 +30,9 @@ import { PlayButton } from "./play-button";
 import { Scrubber } from "./scrubber";
 
 const FADE_COLORS = [COLORS.background, `${COLORS.background}00`] as const;
-/** The share of the film's height at each end that carries no text. */
+/** Shares of the film's height that fade into the screen, behind the header and the controls. */
 const TOP_FADE_FRACTION = 0.11;
-const BOTTOM_FADE_FRACTION = 0.16;
+const BOTTOM_FADE_FRACTION = 0.23;
 
 /** Fills the width, because cropping a 9:16 film to a taller screen would cut its text. */
 function FilmVideo({ player, label }: { player: VideoPlayer; label: string }): ReactNode {
@@ -68,20 +67,6 @@ function FilmVideo({ player, label }: { player: VideoPlayer; label: string }): R
   );
 }
 
-function HeaderTitle({ title, totals }: { title: string; totals: string }): ReactNode {
-  const { width } = useWindowDimensions();
-  return (
-    <View className="items-center" style={{ maxWidth: width - 136 }}>
-      <Text variant="headline" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.1}>
-        {title}
-      </Text>
-      <Text variant="mono" className="text-[12px]" numberOfLines={1} maxFontSizeMultiplier={1.1}>
-        {totals}
-      </Text>
-    </View>
-  );
-}
-
 export function FilmPlayer({ film, flights }: { film: ReadyFilm; flights: Flight[] }): ReactNode {
   const { t } = useLingui();
   const services = useServices();
@@ -100,7 +85,6 @@ export function FilmPlayer({ film, flights }: { film: ReadyFilm; flights: Flight
           title,
           headerTransparent: true,
           fullScreenGestureEnabled: false,
-          headerTitle: () => <HeaderTitle title={title} totals={totals} />,
           headerRight: () => (
             <HeaderIconButton icon={IconTrash} label={t`Delete`} onPress={deleteFilm} />
           ),

@@ -12,7 +12,7 @@ import { shareFilmFrame } from "@/core/films/share-film";
 import { FILM_HEIGHT_PX, FILM_WIDTH_PX } from "@/core/films/timeline/film-input";
 import { useAction } from "@/hooks/use-action";
 import type { FilmLoad } from "@/hooks/use-loaded-film";
-import { usePreviewPlayback } from "@/hooks/use-preview-playback";
+import { usePreviewPlayback, type PreviewOptions } from "@/hooks/use-preview-playback";
 import { useServices } from "@/hooks/use-services";
 import { COLORS } from "@/lib/colors";
 import type { LoadedFilm } from "@/render/film/load-film";
@@ -22,7 +22,7 @@ import { FilmCanvas } from "./film-canvas";
 import { PlayButton } from "./play-button";
 import { Scrubber } from "./scrubber";
 
-const HEIGHT_FRACTION = 0.5;
+const HEIGHT_FRACTION = 0.485;
 /** The screen margin, a button and a gap, on each side of the picture. */
 const SIDE_WIDTH = 16 + 44 + 12;
 /** About the preview's own pixels: a larger capture would only be upscaled. */
@@ -41,13 +41,12 @@ function usePreviewSize(): PreviewSize {
   return { width, height: Math.floor(width / aspectRatio) };
 }
 
-interface LivePreviewProps {
+interface LivePreviewProps extends PreviewOptions {
   film: LoadedFilm;
   size: PreviewSize;
-  isSuspended: boolean;
 }
 
-function LivePreview({ film, size, isSuspended }: LivePreviewProps): ReactNode {
+function LivePreview({ film, size, isSuspended, selectedLegIndex }: LivePreviewProps): ReactNode {
   const { t } = useLingui();
   const services = useServices();
   const frameRef = useRef<View>(null);
@@ -56,7 +55,10 @@ function LivePreview({ film, size, isSuspended }: LivePreviewProps): ReactNode {
   const shareFrame = useAction(async () =>
     shareFilmFrame(services, await services.captureView(frameRef, CAPTURE_SIZE), flights),
   );
-  const playback = usePreviewPlayback(film.timeline, isSuspended || shareFrame.isPending);
+  const playback = usePreviewPlayback(film.timeline, {
+    isSuspended: isSuspended || shareFrame.isPending,
+    selectedLegIndex,
+  });
 
   return (
     <View className="flex-row items-end justify-center gap-3">
@@ -84,15 +86,10 @@ function LivePreview({ film, size, isSuspended }: LivePreviewProps): ReactNode {
   );
 }
 
-interface FilmPreviewProps extends FilmLoad {
-  /** Holds the picture still and hides the controls, so that an export has the GPU. */
-  isSuspended: boolean;
-}
-
-export function FilmPreview({ film, hasFailed, isSuspended }: FilmPreviewProps): ReactNode {
+export function FilmPreview({ film, hasFailed, ...options }: FilmLoad & PreviewOptions): ReactNode {
   const { t } = useLingui();
   const size = usePreviewSize();
-  if (film) return <LivePreview film={film} size={size} isSuspended={isSuspended} />;
+  if (film) return <LivePreview film={film} size={size} {...options} />;
   return (
     <Card className="self-center">
       <View className="items-center justify-center gap-3 p-4" style={size}>

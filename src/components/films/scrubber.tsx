@@ -77,6 +77,7 @@ export function Scrubber({ playback }: { playback: Playback }): ReactNode {
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           collapsable={false}
+          testID="scrubber-track"
           className="h-11 flex-1 justify-center"
           onLayout={(event) => setTrackWidth(Math.max(1, event.nativeEvent.layout.width))}
         >

@@ -55,7 +55,7 @@ function TooFewFlights({ pastFlightCount }: { pastFlightCount: number }): ReactN
       title={t`A journey needs two flights`}
       message={
         pastFlightCount === 0
-          ? t`Add the flights of a trip that you have taken, then join up to 20 of them into one film.`
+          ? t`Add the flights of a past trip, then join up to 20 of them into one film.`
           : t`You have one past flight. Add another, such as the way home, and join them into one film.`
       }
       className="flex-1 pb-24"

@@ -3,7 +3,7 @@ import IconPhotoOff from "@tabler/icons-react-native/IconPhotoOff";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
 import { router, Stack } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { FlatList, useWindowDimensions, View } from "react-native";
+import { FlatList, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { HeaderIconButton } from "@/components/films/header-icon-button";
@@ -17,10 +17,26 @@ import { formatCityPair, formatNumberAndDate } from "@/utils/flight-text";
 
 import { StoredImage } from "./stored-image";
 
-function PhotoPage({ photo, width }: { photo: Photo; width: number }): ReactNode {
+/** Only the scroll view of iOS zooms. */
+const MAX_ZOOM_SCALE = 3;
+
+interface PhotoPageProps {
+  photo: Photo;
+  width: number;
+  height: number;
+}
+
+function PhotoPage({ photo, width, height }: PhotoPageProps): ReactNode {
   const { t } = useLingui();
   return (
-    <View className="h-full" style={{ width }}>
+    <ScrollView
+      maximumZoomScale={MAX_ZOOM_SCALE}
+      alwaysBounceVertical={false}
+      showsVerticalScrollIndicator={false}
+      showsHorizontalScrollIndicator={false}
+      style={{ width, height }}
+      contentContainerStyle={{ width, height }}
+    >
       <StoredImage
         path={photo.localUri}
         contentFit="contain"
@@ -32,7 +48,7 @@ function PhotoPage({ photo, width }: { photo: Photo; width: number }): ReactNode
           />
         }
       />
-    </View>
+    </ScrollView>
   );
 }
 
@@ -51,6 +67,7 @@ export function PhotoViewer({ flight, initialPhotoId }: PhotoViewerProps): React
   const [scrolledIndex, setScrolledIndex] = useState(() =>
     photos.findIndex((photo) => photo.id === initialPhotoId),
   );
+  const [pageHeight, setPageHeight] = useState(0);
   const removePhoto = useRemovePhoto(() => photoCount === 1 && router.back());
   if (photoCount === 0) {
     return <MissingScreen title={t`No photos`} message={t`This flight has no photos.`} />;
@@ -78,9 +95,9 @@ export function PhotoViewer({ flight, initialPhotoId }: PhotoViewerProps): React
         horizontal
         pagingEnabled
         data={photos}
-        extraData={width}
+        onLayout={(event) => setPageHeight(event.nativeEvent.layout.height)}
         keyExtractor={(photo) => photo.id}
-        renderItem={({ item }) => <PhotoPage photo={item} width={width} />}
+        renderItem={({ item }) => <PhotoPage photo={item} width={width} height={pageHeight} />}
         getItemLayout={(_, page) => ({ index: page, length: width, offset: page * width })}
         initialScrollIndex={index}
         initialNumToRender={1}
