@@ -1,11 +1,11 @@
 import { useSyncExternalStore } from "react";
-import { AppState } from "react-native";
 
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener("change", listener);
-  return () => subscription.remove();
-}
+import { useServices } from "./use-services";
 
 export function useIsInForeground(): boolean {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== "background");
+  const { appLifecycle } = useServices();
+  return useSyncExternalStore(
+    appLifecycle.subscribe,
+    () => appLifecycle.getState() !== "background",
+  );
 }

@@ -115,6 +115,20 @@ describe("while recording", () => {
     expect(await screen.findByText("Recording · 12 points received")).toBeOnTheScreen();
   });
 
+  test("imports the chunks that arrived in the background on return to the app", async () => {
+    setCondition("watch", "installed");
+    const fixture = await openRunningRecording();
+    await screen.findByText("Apple Watch");
+    act(() => setCondition("appLifecycle", "background"));
+    fixture.setSecond(60);
+    await act(async () => runAction("sendWatchChunks", fixture.services));
+    expect(fixture.listStoredSeconds("watch")).toEqual([]);
+
+    act(() => setCondition("appLifecycle", "active"));
+
+    expect(await screen.findByText("Recording · 12 points received")).toBeOnTheScreen();
+  });
+
   test("resumes at launch, with a banner that leads back", async () => {
     const fixture = await createRecordingFixture();
     await fixture.start();
