@@ -85,7 +85,7 @@ function listDotsAhead(projection: Projection, path: LegPath, progress: number):
     1,
     Math.round((path.cruiseCameraAltitudeKm * DOT_SPACING_PER_ALTITUDE) / sampleKm),
   );
-  const minGroundCosine = mix(1, getVectorLength(projection.position), 0.45);
+  const minGroundCosine = mix(1, getVectorLength(projection.position), 0.62);
   const dots: SkPoint[] = [];
   for (let index = samples.length - 1; index > progress * (samples.length - 1); index -= stride) {
     const position = raisePosition(

@@ -17,7 +17,7 @@ import {
 } from "./series";
 import { getAngle, limitAngularSpeed, slerp } from "./sphere";
 
-const MIN_ALTITUDE_KM = 130;
+const MIN_ALTITUDE_KM = 95;
 /** The altitude is at least the distance that the target covers in this time. */
 const ALTITUDE_PER_SPEED_SEC = 2;
 /** The altitude is at least this many times the aircraft's distance from the target. */
@@ -55,7 +55,11 @@ function getPreferredAltitudeKm({ legs, isWide }: FilmPlan, timeSec: number): nu
     return Math.max(cruiseKm, gapKm * ALTITUDE_PER_GAP);
   }
   const durationSec = leg.endSec - leg.startSec;
-  const groundFactor = mix(0.85, 0.42, smoothstep(2.5, 9, durationSec));
+  const groundFactor = mix(
+    0.85,
+    0.42,
+    smoothstep(2.5, 9, durationSec) * smoothstep(0, 400, cruiseKm),
+  );
   const climb = getSpanOpacity(leg, timeSec, Math.min(3.6, durationSec / 2));
   return Math.max(MIN_ALTITUDE_KM, cruiseKm * groundFactor ** (1 - climb));
 }

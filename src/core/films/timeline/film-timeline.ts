@@ -1,3 +1,4 @@
+import type { GeoPoint } from "@/core/geo/geo-point";
 import type { Vector3 } from "@/core/geo/vector";
 
 import type { FilmFlight, FilmLengthSec, FilmOptions } from "./film-input";
@@ -33,6 +34,8 @@ export interface TrailVertex {
 }
 
 export interface LegPath {
+  /** The simplified route. Null when the flight has none and the path is only symbolic. */
+  knownRoute: GeoPoint[] | null;
   samples: PathSample[];
   /** Epoch milliseconds for each sample, or null for a flight without times. */
   sampleTimes: number[] | null;

@@ -1,12 +1,19 @@
 import { normalizeVector, type Vector3 } from "@/core/geo/vector";
 
 import { buildCameraTrack } from "./camera-track";
-import { clamp, mix, smoothstep } from "./easing";
+import { clamp, interpolateStops, mix, smoothstep } from "./easing";
 import { MAX_CAMERA_ALTITUDE_KM } from "./film-camera";
 import { KEYFRAME_RATE, type FilmPlan, type Keyframe, type TimeSpan } from "./film-timeline";
 import { buildSunTrack } from "./sun-track";
 
 const WIDE_AIRCRAFT_LENGTH_PX = 190;
+const JOURNEY_AIRCRAFT_LENGTH_PX = 340;
+/** Pixels by the camera's cruise altitude in km: a large aircraft would hide most of a short route. */
+const AIRCRAFT_LENGTH_STOPS = [
+  [100, 210],
+  [200, 320],
+  [1800, 450],
+] as const;
 
 function getAircraftLengthPx(
   { legs, isWide, pullBack }: FilmPlan,
@@ -14,13 +21,10 @@ function getAircraftLengthPx(
   timeSec: number,
 ): number {
   if (isWide) return WIDE_AIRCRAFT_LENGTH_PX;
-  // A large aircraft would hide most of a short route.
   const nearPx =
     legs.length > 1
-      ? 340
-      : legs[0].path.isCircuit
-        ? 320
-        : mix(340, 450, smoothstep(200, 1800, legs[0].path.cruiseCameraAltitudeKm));
+      ? JOURNEY_AIRCRAFT_LENGTH_PX
+      : interpolateStops(AIRCRAFT_LENGTH_STOPS, legs[0].path.cruiseCameraAltitudeKm);
   const cruisePx = mix(
     nearPx,
     WIDE_AIRCRAFT_LENGTH_PX,

@@ -49,9 +49,8 @@ export function createOccupancy(
       (isOpening ? OPENING_TITLE_BOTTOM : isClosing ? CLOSING_TITLE_BOTTOM : COUNTERS_BOTTOM) +
       MARGIN_PX,
     bottom: (isClosing ? CLOSING_FIGURES_TOP : SAFE_AREA.bottom) - MARGIN_PX,
-    // In a wide film the aircraft darts about, and passes the labels too briefly to hide them.
-    aircraftBox:
-      motion.isWide || scene.aircraft.lengthPx === 0 ? null : getAircraftBox(scene.aircraft),
+
+    aircraftBox: scene.aircraft.lengthPx === 0 ? null : getAircraftBox(scene.aircraft),
     boxes: photos
       .filter((photo) => timeSec > photo.startSec - stepSec && timeSec < photo.endSec + stepSec)
       .map((photo) => photo.box),

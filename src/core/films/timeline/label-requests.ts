@@ -9,10 +9,7 @@ import { clamp } from "./easing";
 import { getProgressTimeSec } from "./film-schedule";
 import type { FilmLeg, FilmMotion, LabelAnchor, LabelKind, TimeSpan } from "./film-timeline";
 import { findClosestProgress } from "./leg-path";
-import { getLegRoute, hasKnownRoute } from "./leg-route";
 import { getSeaAnchors } from "./sea-anchors";
-
-export const MAX_CITY_DISTANCE_KM = 50;
 
 /** A place that should get a label for as much of its time span as there is room. */
 export interface LabelRequest extends TimeSpan {
@@ -24,12 +21,11 @@ export interface LabelRequest extends TimeSpan {
   gapsPx: number[];
 }
 
-const CITY_SEARCH_VERTEX_COUNT = 120;
-/** Simplifying the route moves it, so cities are taken from a slightly narrower corridor. */
-const TRACK_CORRIDOR_KM = 45;
+const MAX_CITY_DISTANCE_KM = 50;
+const SIMPLIFICATION_ERROR_KM = 2;
 const MIN_CITY_INTERVAL_SEC = 0.6;
 /** A city closer to an airport than this fraction of the camera's altitude would crowd its label. */
-const AIRPORT_CLEARANCE_PER_ALTITUDE = 0.06;
+const AIRPORT_CLEARANCE_PER_ALTITUDE = 0.08;
 const CITY_SPACING_PER_ALTITUDE = 0.09;
 const MIN_SEA_CROSSING_SEC = 0.15;
 
@@ -88,7 +84,7 @@ function requestAirportNames({ legs, isWide }: FilmMotion): LabelRequest[] {
   );
   const others = requests
     .slice(0, -1)
-    .map((request) => (isWide ? { ...request, gapsPx: [84] } : request));
+    .map((request) => (isWide ? { ...request, gapsPx: [60, 120] } : request));
   return [requests[requests.length - 1], ...others];
 }
 
@@ -96,11 +92,14 @@ function requestAirportNames({ legs, isWide }: FilmMotion): LabelRequest[] {
 function requestCities(leg: FilmLeg): LabelRequest[] {
   const { flight, path } = leg;
 
-  const corridorKm =
-    flight.route.length > CITY_SEARCH_VERTEX_COUNT ? TRACK_CORRIDOR_KM : MAX_CITY_DISTANCE_KM;
+  const route = path.knownRoute;
+  if (!route) return [];
   const clearanceKm = path.cruiseCameraAltitudeKm * AIRPORT_CLEARANCE_PER_ALTITUDE;
-  const route = getLegRoute(flight, CITY_SEARCH_VERTEX_COUNT);
-  const cities = findCitiesNearRoute(route, corridorKm)
+
+  const cities = findCitiesNearRoute(
+    route,
+    MAX_CITY_DISTANCE_KM - (route.length < flight.route.length ? SIMPLIFICATION_ERROR_KM : 0),
+  )
     .filter((city) =>
       [flight.departureAirport, flight.arrivalAirport].every(
         (airport) => city.name !== airport.city && getDistanceKm(city, airport) > clearanceKm,
@@ -119,7 +118,8 @@ function requestCities(leg: FilmLeg): LabelRequest[] {
         Math.abs(pass.timeSec - timeSec) < MIN_CITY_INTERVAL_SEC ||
         Math.abs(pass.progress - progress) < CITY_SPACING_PER_ALTITUDE * altitudeProgress,
     );
-    if (isCrowded) return [];
+    const isPassed = progress > 0 && progress < 1;
+    if (isCrowded || !isPassed) return [];
     passes.push({ progress, timeSec });
     // A slow aircraft covers a city for seconds, so the label also gets the time before and after.
     const [inViewSec, outOfViewSec] = [-0.5, 0.3].map((offset) =>
@@ -162,7 +162,7 @@ function requestSeas(leg: FilmLeg): LabelRequest[] {
 
 /** Every label that the film should show, most important first. A wide film names only airports. */
 export function requestLabels(motion: FilmMotion): LabelRequest[] {
-  const legs = motion.isWide ? [] : motion.legs.filter((leg) => hasKnownRoute(leg.flight));
+  const legs = motion.isWide ? [] : motion.legs.filter((leg) => leg.path.knownRoute);
   const scenery = [...legs.flatMap(requestSeas), ...legs.flatMap(requestCities)].map((request) => ({
     ...request,
     startSec: Math.max(request.startSec, 1),

@@ -10,7 +10,13 @@ import {
 
 import { clamp, mix } from "./easing";
 import type { LegPath, PathSample, ScheduledLeg, TrailVertex } from "./film-timeline";
-import { getLegRoute, getRouteTimes } from "./leg-route";
+import {
+  createCircuitRoute,
+  getKnownRoute,
+  getRouteTimes,
+  limitVertexCount,
+  MAX_VERTEX_COUNT,
+} from "./leg-route";
 import {
   createSeries,
   findSeriesIndex,
@@ -28,9 +34,7 @@ import {
   turnTangent,
 } from "./sphere";
 
-/** Shared by all legs of a film, because every vertex is projected in every frame. */
-const TRACK_VERTEX_BUDGET = 400;
-const MIN_CRUISE_CAMERA_ALTITUDE_KM = 170;
+const MIN_CRUISE_CAMERA_ALTITUDE_KM = 100;
 /** Bends of the route below this fraction of the camera's altitude do not steer the aircraft. */
 const SMOOTHING_PER_ALTITUDE = 0.04;
 
@@ -107,7 +111,10 @@ function createTrail(
 }
 
 export function buildLegPath(leg: ScheduledLeg, legCount: number): LegPath {
-  const route = getLegRoute(leg.flight, Math.ceil(TRACK_VERTEX_BUDGET / legCount));
+  const knownRoute = getKnownRoute(leg.flight);
+  const route = knownRoute
+    ? limitVertexCount(knownRoute, Math.ceil(MAX_VERTEX_COUNT / legCount))
+    : createCircuitRoute(leg.flight.departureAirport);
   const points = route.map(toUnitVector);
   const angles = accumulateAngles(points);
   const totalAngle = angles[angles.length - 1];
@@ -130,6 +137,7 @@ export function buildLegPath(leg: ScheduledLeg, legCount: number): LegPath {
   const peakHeightKm = Math.min(0.07 * extentKm, 0.11 * cruiseCameraAltitudeKm);
   const sampleFractions = samples.map((sample) => sample.routeFraction);
   return {
+    knownRoute,
     samples,
     sampleTimes: getRouteTimes(leg.flight, route, vertexFractions, sampleFractions),
     trail: createTrail(route, vertexFractions, { samples, peakHeightKm }),

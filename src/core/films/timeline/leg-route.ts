@@ -1,30 +1,31 @@
 import { simplifyRoute } from "@/core/flights/route";
-import type { RouteVertex } from "@/core/geo/geo-point";
+import type { GeoPoint, RouteVertex } from "@/core/geo/geo-point";
 import { getDestinationPoint, getPathLengthKm } from "@/core/geo/great-circle";
 import { MINUTE_MS } from "@/core/time/durations";
 
 import type { FilmFlight } from "./film-input";
 import { createSeries, findSeriesIndex, sampleSeries } from "./series";
 
+/** Also the budget for all legs of a film, because every vertex is projected in every frame. */
+export const MAX_VERTEX_COUNT = 400;
+
 const MIN_ROUTE_KM = 1;
 const CIRCUIT_RADIUS_KM = 110;
 const CIRCUIT_VERTEX_COUNT = 49;
 
-export function hasKnownRoute(flight: FilmFlight): boolean {
-  return getPathLengthKm(flight.route) >= MIN_ROUTE_KM;
+/** The flight's route with at most `MAX_VERTEX_COUNT` vertices, or null if it is shorter than `MIN_ROUTE_KM`. */
+export function getKnownRoute({ route }: FilmFlight): RouteVertex[] | null {
+  const vertices = limitVertexCount(route, MAX_VERTEX_COUNT);
+  return getPathLengthKm(vertices) >= MIN_ROUTE_KM ? vertices : null;
 }
 
-/**
- * The route to draw, with at most `maxCount` vertices. A flight without one gets a circuit from its
- * airport, dashed like every segment that was not observed.
- */
-export function getLegRoute(flight: FilmFlight, maxCount: number): RouteVertex[] {
-  if (hasKnownRoute(flight)) {
-    return flight.route.length > maxCount
-      ? simplifyRoute(flight.route, maxCount)
-      : [...flight.route];
-  }
-  const center = getDestinationPoint(flight.departureAirport, 0, CIRCUIT_RADIUS_KM);
+export function limitVertexCount(route: readonly RouteVertex[], maxCount: number): RouteVertex[] {
+  return route.length > maxCount ? simplifyRoute(route, maxCount) : [...route];
+}
+
+/** A symbolic route from `airport` back to it, dashed like every segment that was not observed. */
+export function createCircuitRoute(airport: GeoPoint): RouteVertex[] {
+  const center = getDestinationPoint(airport, 0, CIRCUIT_RADIUS_KM);
   return createSeries(CIRCUIT_VERTEX_COUNT, (index) => ({
     ...getDestinationPoint(
       center,

@@ -16,7 +16,7 @@ const WHOLE_EARTH_HEADINGS_DEG = [0, 25, -25, 50, -50, 75, -75, 90];
 const ARC_VIEW_DEG = 14;
 /** Keeps the last destination on the visible side of the Earth. */
 const MAX_DESTINATION_OFFSET_DEG = 76;
-const MIN_ALTITUDE_KM = 150;
+const MIN_ALTITUDE_KM = 95;
 const POINTS_PER_LEG = 16;
 const BISECTION_STEP_COUNT = 9;
 

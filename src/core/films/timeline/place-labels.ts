@@ -1,6 +1,6 @@
 import { projectPosition, type ScreenPoint } from "@/core/geo/camera";
 
-import { doBoxesOverlap, toPointBox, type Box } from "./film-layout";
+import { doBoxesOverlap, SAFE_AREA, toPointBox, type Box } from "./film-layout";
 import type { FilmScene } from "./film-scene";
 import {
   KEYFRAME_RATE,
@@ -38,15 +38,18 @@ interface Run {
   end: number;
 }
 
+/** Points of the route that are on screen in `scene`. */
 function listRouteBoxes({ legs }: FilmMotion, { projection, legIndex }: FilmScene): Box[] {
-  return legs.slice(0, legIndex + 2).flatMap(({ path: { trail } }) => {
+  const boxes: Box[] = [];
+  for (const { trail } of legs.slice(0, legIndex + 2).map((leg) => leg.path)) {
     const stride = Math.ceil(trail.length / ROUTE_POINTS_PER_LEG);
-    return trail
-      .filter((_, index) => index % stride === 0)
-      .map((vertex) => projectPosition(projection, vertex.position))
-      .filter((point) => point.isVisible)
-      .map(toPointBox);
-  });
+    for (let index = 0; index < trail.length; index += stride) {
+      const point = projectPosition(projection, trail[index].position);
+      const box = toPointBox(point);
+      if (point.isVisible && doBoxesOverlap(box, SAFE_AREA)) boxes.push(box);
+    }
+  }
+  return boxes;
 }
 
 /** Every anchor with every box, those that leave the route uncovered in `scene` first. */
@@ -94,7 +97,7 @@ function findPlacement(
   request: LabelRequest,
   window: readonly Occupancy[],
 ): (LabelOption & Run) | null {
-  if (window.length <= MIN_KEYFRAME_SPAN) return null;
+  if (window.length <= MIN_KEYFRAME_SPAN || request.anchors.length === 0) return null;
   const sufficientSpan = Math.min(window.length - 1, SUFFICIENT_KEYFRAME_SPAN);
   const pointsByAnchor = new Map<LabelAnchor, ScreenPoint[]>();
   let best: (LabelOption & Run) | null = null;

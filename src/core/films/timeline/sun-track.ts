@@ -30,7 +30,10 @@ export function buildSunTrack(
 ): Vector3[] {
   const directions = cameras.map((camera, index) => {
     const timeSec = index / KEYFRAME_RATE;
-    const leg = legs[findLegIndex(legs, timeSec)];
+    const legIndex = findLegIndex(legs, timeSec);
+    // In a gap the sun already moves to the next departure.
+    const leg =
+      timeSec > legs[legIndex].endSec ? (legs.at(legIndex + 1) ?? legs[legIndex]) : legs[legIndex];
     const epochMs = isWide ? null : getPathTime(leg.path, getLegProgress(leg, timeSec));
     return epochMs === null ? getFlatteringSun(camera) : getSunDirection(epochMs);
   });
