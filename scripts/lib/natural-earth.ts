@@ -32,6 +32,9 @@ export async function readShapes(directory: string, layer: string): Promise<Shap
     });
 }
 
+/** Bays that the lakes layer repeats inside the Great Lakes. An even-odd fill would make them land. */
+const NESTED_LAKE_NAMES = ["Georgian Bay", "North Channel", "Saginaw Bay", "Whitefish Bay"];
+
 /** The rings of land and lakes. An even-odd fill of them covers dry land. */
 export async function readCoastlineRings(directory: string): Promise<Ring[]> {
   const shapes = [
@@ -40,5 +43,6 @@ export async function readCoastlineRings(directory: string): Promise<Ring[]> {
   ];
   return shapes
     .filter((shape) => shape.attributes.featurecla !== "Null island")
+    .filter((shape) => !NESTED_LAKE_NAMES.includes(shape.attributes.name))
     .flatMap((shape) => shape.rings);
 }
