@@ -41,12 +41,12 @@ const SAMPLES = [
 /** Linear colours at night, in twilight and by day. */
 type ColorRamp = readonly [Vector3, Vector3, Vector3];
 const KEY_COLORS: ColorRamp = [
-  [0.25, 0.31, 0.45],
+  [0.46, 0.54, 0.72],
   [1, 0.64, 0.36],
   [0.8, 0.76, 0.68],
 ];
 const SKY_COLORS: ColorRamp = [
-  [0.08, 0.105, 0.18],
+  [0.16, 0.2, 0.31],
   [0.25, 0.29, 0.42],
   [0.38, 0.42, 0.5],
 ];

@@ -1,4 +1,4 @@
-import type { SkCanvas } from "@shopify/react-native-skia";
+import type { SkCanvas, SkSurface } from "@shopify/react-native-skia";
 
 import { getFilmScene } from "@/core/films/timeline/film-scene";
 import type { FilmTimeline } from "@/core/films/timeline/film-timeline";
@@ -16,6 +16,7 @@ import { drawPhotoCard, drawPhotoLeader, findVisiblePhoto } from "./photo-cards"
 /**
  * Draws the film at `timeSec` in 1080×1920 coordinates. The picture depends on nothing else.
  * `pixelRatio` is the device pixels per film pixel of a scaled canvas, which antialiasing needs.
+ * `surface` is the canvas's surface in an export, which lets the Earth be shaded faster.
  */
 export function drawFilmFrame(
   canvas: SkCanvas,
@@ -23,6 +24,7 @@ export function drawFilmFrame(
   resources: FilmResources,
   timeSec: number,
   pixelRatio: number = 1,
+  surface?: SkSurface,
 ): void {
   const scene = getFilmScene(timeline, timeSec);
   const { projection, sunDirection } = scene;
@@ -30,7 +32,7 @@ export function drawFilmFrame(
   const labels = listVisibleLabels(timeline, resources, scene);
   const photo = findVisiblePhoto(timeline, resources, scene);
 
-  drawEarth(canvas, earth, { projection, sunDirection, landMasks, pixelRatio });
+  drawEarth(canvas, earth, { projection, sunDirection, landMasks, pixelRatio, surface });
   drawHeaderScrim(canvas, paints, scene);
   drawTrails(canvas, timeline, resources, scene);
   drawLabelLeaders(canvas, paints, labels);

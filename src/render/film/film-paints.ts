@@ -68,7 +68,7 @@ function createScrimPaint(
   const paint = Skia.Paint();
   paint.setShader(shader);
   paint.setBlendMode(blendMode);
-  paint.setDither(true);
+
   shader.dispose();
   return paint;
 }

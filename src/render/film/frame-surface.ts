@@ -40,7 +40,7 @@ export function createFrameSurface(scale: number = 1): FrameSurface {
     width,
     height,
     renderFrame({ timeline, resources }, timeSec) {
-      drawFilmFrame(canvas, timeline, resources, timeSec, scale);
+      drawFilmFrame(canvas, timeline, resources, timeSec, scale, surface);
       surface.flush();
       const pixels = canvas.readPixels(0, 0, format, buffer);
       if (!pixels) throw new Error(`Could not read back the frame at timeSec=${timeSec}.`);
