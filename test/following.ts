@@ -1,15 +1,22 @@
+import { deleteFlight } from "@/core/flights/delete-flight";
+import { updateFlight } from "@/core/flights/save-flight";
+import { stopFollowing } from "@/core/following/follows";
 import { syncFollowing } from "@/core/following/sync-following";
 import { updateSettings } from "@/core/settings/settings";
+import { deleteAllData } from "@/core/storage/delete-all-data";
 import { MINUTE_MS } from "@/core/time/durations";
 import { toIsoInstant } from "@/core/time/local-time";
+import type { FlightActivityProps } from "@/services/lock-screen";
 import type { FollowStatus } from "@/services/push-channel";
 import type { Services } from "@/services/services";
 import { fakeActivities } from "@dev/fakes/lock-screen";
 import { fakeReminders } from "@dev/fakes/notifications";
-import { addSampleFlight, type SampleFlight } from "@dev/sample-flights";
+import { addSampleFlight, buildSampleFlight, type SampleFlight } from "@dev/sample-flights";
 
 import { createTestApi, type RecordedRequest } from "./api";
 import { createTestServices } from "./services";
+
+type FollowingContext = Awaited<ReturnType<typeof setUpFollowing>>;
 
 /** 10:55 in Frankfurt. */
 export const DEPARTURE_MS = Date.parse("2025-03-02T09:55:00Z");
@@ -40,6 +47,36 @@ export function buildStatus(minute: number, changes: Partial<FollowStatus> = {})
     ...changes,
   };
 }
+
+/** What the server pushes for `buildStatus(300)`. */
+export const LIVE_PROPS: FlightActivityProps = {
+  flightNumber: "LH400",
+  departureCode: "FRA",
+  arrivalCode: "JFK",
+  departureTime: "10:55",
+  arrivalTime: "13:45",
+  arrivalDayOffset: 0,
+  departureAtMs: toEpochMs(0),
+  arrivalAtMs: toEpochMs(DURATION_MIN),
+  delayMin: 0,
+  positionText: "over the Labrador Sea",
+  positionAtMs: toEpochMs(300),
+  source: "live",
+  phase: "airborne",
+};
+
+/** The ways in which a user ends the following of a flight, for `test.each`. */
+export const ENDING_ACTIONS: [string, (context: FollowingContext) => void][] = [
+  ["Stop", ({ database, flightId }) => stopFollowing(database, flightId)],
+  ["switching off", ({ database }) => updateSettings(database, { lockScreenEnabled: false })],
+  [
+    "editing it into a past flight",
+    ({ database, flightId }) =>
+      updateFlight(database, flightId, buildSampleFlight({ departure: "2024-03-02T10:55" })),
+  ],
+  ["deleting the flight", ({ services, flightId }) => deleteFlight(services, flightId)],
+  ["Delete all data", ({ services }) => deleteAllData(services)],
+];
 
 function respondWithFollow({ method, path, body }: RecordedRequest, status: FollowStatus) {
   if (method === "DELETE") return new Response(null, { status: 204 });

@@ -199,7 +199,7 @@ export function FlightActivityLayout(
     ),
     compactLeading: destination,
     compactTrailing: (
-      <HStack modifiers={[frame({ width: 62, alignment: "trailing" })]}>
+      <HStack modifiers={isUnderway ? [frame({ width: 62, alignment: "trailing" })] : []}>
         {renderCountdown(14, "trailing")}
       </HStack>
     ),

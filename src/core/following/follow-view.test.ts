@@ -10,6 +10,7 @@ import {
   DURATION_MIN,
   LABRADOR_SEA,
   LH400,
+  LIVE_PROPS,
   toEpochMs,
   toInstant,
 } from "@test/following";
@@ -165,21 +166,9 @@ describe("position", () => {
 
 describe("content", () => {
   test("has the same props that the server would push", () => {
-    expect(buildContentAt(305, buildInput({ lastStatus: buildStatus(300) })).props).toEqual({
-      flightNumber: "LH400",
-      departureCode: "FRA",
-      arrivalCode: "JFK",
-      departureTime: "10:55",
-      arrivalTime: "13:45",
-      arrivalDayOffset: 0,
-      departureAtMs: toEpochMs(0),
-      arrivalAtMs: toEpochMs(DURATION_MIN),
-      delayMin: 0,
-      positionText: "over the Labrador Sea",
-      positionAtMs: toEpochMs(300),
-      source: "live",
-      phase: "airborne",
-    });
+    expect(buildContentAt(305, buildInput({ lastStatus: buildStatus(300) })).props).toEqual(
+      LIVE_PROPS,
+    );
   });
 
   test("turns stale 15 minutes after its position", () => {

@@ -1,11 +1,7 @@
 import { expect, test } from "vitest";
 
-import { deleteFlight } from "@/core/flights/delete-flight";
-import { updateSettings } from "@/core/settings/settings";
 import { liveActivitiesCondition } from "@dev/fakes/lock-screen";
-import { LOOKUP_ID, setUpFollowing, toEpochMs } from "@test/following";
-
-import { stopFollowing } from "./follows";
+import { ENDING_ACTIONS, LOOKUP_ID, setUpFollowing, toEpochMs } from "@test/following";
 
 test("an upcoming flight has a reminder 30 minutes before departure", async () => {
   const { syncAt, listReminders, flightId } = await setUpFollowing();
@@ -44,11 +40,7 @@ test("a delivered reminder stays while the renewal is refused in the background"
   expect(await listReminders()).toMatchObject([{ dueAtMs: toEpochMs(435) }]);
 });
 
-test.each([
-  ["Stop", ({ database, flightId }) => stopFollowing(database, flightId)],
-  ["switching off", ({ database }) => updateSettings(database, { lockScreenEnabled: false })],
-  ["deleting the flight", ({ services, flightId }) => deleteFlight(services, flightId)],
-])("%s removes the reminder", async (_name, applyChange) => {
+test.each(ENDING_ACTIONS)("%s removes the reminder", async (_name, applyChange) => {
   const context = await setUpFollowing();
   await context.syncAt(-600);
   applyChange(context);

@@ -3,12 +3,12 @@ import { describe, expect, test, vi } from "vitest";
 import { deleteFlight } from "@/core/flights/delete-flight";
 import { updateFlight } from "@/core/flights/save-flight";
 import { updateSettings } from "@/core/settings/settings";
-import { deleteAllData } from "@/core/storage/delete-all-data";
 import { FAKE_UPDATE_TOKEN } from "@dev/fakes/lock-screen";
 import { FAKE_START_TOKEN, pushCondition } from "@dev/fakes/push-channel";
 import { addSampleFlight, buildSampleFlight } from "@dev/sample-flights";
 import {
   buildStatus,
+  ENDING_ACTIONS,
   LH400,
   LOOKUP_ID,
   rejectRequest,
@@ -16,7 +16,6 @@ import {
   toEpochMs,
 } from "@test/following";
 
-import { stopFollowing } from "./follows";
 import { fetchFollowStatuses } from "./server-follows";
 
 function respondWithError(status: number, code: string) {
@@ -114,27 +113,29 @@ describe("posting", () => {
 });
 
 describe("ending", () => {
-  const manualFlight = buildSampleFlight({ ...LH400, route: "FRA-BOS" });
+  test.each(ENDING_ACTIONS)(
+    "%s while offline ends the follow once the server is back",
+    async (_name, applyChange) => {
+      const context = await setUpPostedFollow();
+      context.server.respond = rejectRequest;
+      applyChange(context);
+      await context.syncAt(-500);
+      context.server.respond = null;
+      context.requests.length = 0;
 
-  test.each([
-    ["Stop", ({ database, flightId }) => stopFollowing(database, flightId)],
-    ["switching off", ({ database }) => updateSettings(database, { lockScreenEnabled: false })],
-    ["another route", ({ database, flightId }) => updateFlight(database, flightId, manualFlight)],
-    ["deleting the flight", ({ services, flightId }) => deleteFlight(services, flightId)],
-    ["Delete all data", ({ services }) => deleteAllData(services)],
-  ])("%s while offline ends the follow once the server is back", async (_name, applyChange) => {
-    const context = await setUpPostedFollow();
-    context.server.respond = rejectRequest;
-    applyChange(context);
-    await context.syncAt(-500);
-    context.server.respond = null;
-    context.requests.length = 0;
+      await context.syncAt(-400);
+      await context.syncAt(-300);
 
-    await context.syncAt(-400);
-    await context.syncAt(-300);
+      const path = `/follow/${context.flightId}`;
+      expect(context.requests).toMatchObject([{ method: "DELETE", path }]);
+    },
+  );
 
-    const path = `/follow/${context.flightId}`;
-    expect(context.requests).toMatchObject([{ method: "DELETE", path }]);
+  test("an edit that makes the flight a manual one ends the follow", async () => {
+    const { syncAt, requests, database, flightId } = await setUpPostedFollow();
+    updateFlight(database, flightId, buildSampleFlight({ ...LH400, route: "FRA-BOS" }));
+    await syncAt(-500);
+    expect(requests).toMatchObject([{ method: "DELETE" }]);
   });
 
   test("a post that got no answer is also ended", async () => {

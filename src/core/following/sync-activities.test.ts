@@ -1,14 +1,13 @@
 import { describe, expect, test, vi } from "vitest";
 
-import { deleteFlight } from "@/core/flights/delete-flight";
 import { updateFlight } from "@/core/flights/save-flight";
 import { updateSettings } from "@/core/settings/settings";
-import { deleteAllData } from "@/core/storage/delete-all-data";
 import { FAKE_UPDATE_TOKEN, liveActivitiesCondition } from "@dev/fakes/lock-screen";
 import { addSampleFlight, buildSampleFlight } from "@dev/sample-flights";
 import {
   buildStatus,
   DURATION_MIN,
+  ENDING_ACTIONS,
   LH400,
   LOOKUP_ID,
   rejectRequest,
@@ -16,7 +15,7 @@ import {
   toEpochMs,
 } from "@test/following";
 
-import { findFollowView, saveFollowStatus, startFollowing, stopFollowing } from "./follows";
+import { findFollowView, saveFollowStatus, startFollowing } from "./follows";
 
 const RENEWAL_MINUTE = 435;
 
@@ -103,19 +102,18 @@ describe("update", () => {
 });
 
 describe("end", () => {
-  const nextWeek = buildSampleFlight({ departure: "2025-03-09T10:55" });
-
-  test.each([
-    ["Stop", ({ database, flightId }) => stopFollowing(database, flightId)],
-    ["switching off", ({ database }) => updateSettings(database, { lockScreenEnabled: false })],
-    ["a new date", ({ database, flightId }) => updateFlight(database, flightId, nextWeek)],
-    ["deleting the flight", ({ services, flightId }) => deleteFlight(services, flightId)],
-    ["Delete all data", ({ services }) => deleteAllData(services)],
-  ])("%s ends the activity", async (_name, applyChange) => {
+  test.each(ENDING_ACTIONS)("%s ends the activity", async (_name, applyChange) => {
     const context = await setUpRunningActivity();
     applyChange(context);
     await context.syncAt(0);
     expect(await context.listActivities()).toEqual([]);
+  });
+
+  test("moving the flight to next week ends the activity", async () => {
+    const { syncAt, listActivities, database, flightId } = await setUpRunningActivity();
+    updateFlight(database, flightId, buildSampleFlight({ departure: "2025-03-09T10:55" }));
+    await syncAt(0);
+    expect(await listActivities()).toEqual([]);
   });
 
   test("it ends 30 minutes after arrival", async () => {
