@@ -43,7 +43,10 @@ test(
   async ({ app, page }) => {
     const flightId = await app.openFlight();
     await app.runAction("addFilm", [flightId]);
-    await app.runAction("addRecording", flightId);
+    await app.setCondition("locationPermission", "granted");
+    await app.runAction("startRecording", flightId);
+    await app.runAction("advanceRecording", 5);
+    await app.runAction("stopRecording");
     expect(await app.listFiles("films")).toHaveLength(2);
     await app.pressButton("Delete flight");
     await expectText(page, "This also deletes 1 film, 1 recording.");

@@ -2,3 +2,8 @@
 div:has(> input[role="switch"]:checked) > div:nth-child(2) {
   background-color: #f4efe6 !important;
 }
+
+/* html2canvas finds a font's baseline with an inline image, which Tailwind's reset makes a block. */
+body > div > img {
+  display: inline;
+}

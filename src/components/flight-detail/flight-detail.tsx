@@ -21,10 +21,12 @@ import { RecordingsSection } from "@/components/recording/recordings-section";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
-import type { Flight } from "@/core/flights/flight";
+import { getFlightPhase, type Flight } from "@/core/flights/flight";
+import { MINUTE_MS } from "@/core/time/durations";
 import { useAircraftMarker } from "@/hooks/use-aircraft-marker";
 import { useDeleteFlight } from "@/hooks/use-delete-flight";
 import { useFlightRoute } from "@/hooks/use-flights";
+import { useNow } from "@/hooks/use-now";
 import { formatCityPair } from "@/utils/flight-text";
 
 export function FlightDetail({ flight }: { flight: Flight }): ReactNode {
@@ -32,6 +34,8 @@ export function FlightDetail({ flight }: { flight: Flight }): ReactNode {
   const route = useFlightRoute(flight);
   const aircraft = useAircraftMarker(flight);
   const deleteFlight = useDeleteFlight(() => router.dismissTo("/"));
+  // Until it has landed, recording the flight matters more than its films and photos.
+  const isPast = getFlightPhase(flight, useNow(MINUTE_MS)) === "past";
   const cityPair = formatCityPair(flight);
 
   return (
@@ -74,10 +78,11 @@ export function FlightDetail({ flight }: { flight: Flight }): ReactNode {
         />
       </View>
       <FollowSection flight={flight} />
+      {!isPast && <RecordingsSection flight={flight} />}
       <FilmsSection flight={flight} />
       <PhotosSection flight={flight} />
       <AircraftCard flight={flight} />
-      <RecordingsSection flight={flight} />
+      {isPast && <RecordingsSection flight={flight} />}
       <FlownPathSection flight={flight} />
       <RowGroup>
         <ExportRouteRow flight={flight} />

@@ -49,6 +49,7 @@ export function GlobeScreen({
       <Stack.Screen options={{ ...TRANSPARENT_HEADER_OPTIONS, title }} />
       <Animated.ScrollView
         onScroll={handleScroll}
+        scrollEventThrottle={16}
         contentContainerStyle={{ paddingBottom: bottom + 24 }}
       >
         <View style={{ height: globeHeight }}>{renderGlobe(headerHeight)}</View>
