@@ -131,7 +131,10 @@ export function GlobeCanvas({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
-        <Canvas style={{ width, height }}>{content}</Canvas>
+        {/* In Display P3, Skia would convert the textures that hold data as if they held colours. */}
+        <Canvas colorSpace="srgb" style={{ width, height }}>
+          {content}
+        </Canvas>
       </Animated.View>
     </GestureDetector>
   );

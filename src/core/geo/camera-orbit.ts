@@ -35,7 +35,7 @@ const HEADER_OVERLAP = 12;
 const ROUTE_MARGIN = 46;
 const ZOOM_STEP = 0.01;
 /** Leaves enough surroundings to recognise a place. A pinch can go closer. */
-const MAX_FITTING_ZOOM = 0.94;
+const MAX_FITTING_ZOOM = 0.9;
 /** The target moves toward the equator by this fraction of the points' radius. */
 const BOW_FRACTION = 0.42;
 /** Points within this radius are too close together to show the Earth's curve. */

@@ -1,0 +1,158 @@
+import { Skia } from "@shopify/react-native-skia";
+import { describe, expect, test } from "vitest";
+
+import { createProjection, type GlobeCamera } from "@/core/geo/camera";
+import type { GeoPoint } from "@/core/geo/geo-point";
+import { scaleVector, toUnitVector } from "@/core/geo/vector";
+import { renderPixels, type RenderedPixels } from "@test/skia-pixels";
+
+import { drawEarth, type EarthView } from "./draw-earth";
+import { createLandMasks } from "./land-mask";
+import { loadEarth } from "./load-earth";
+import { createRouteTexture } from "./route-texture";
+
+const SIZE_PX = 48;
+const CENTER_PX = SIZE_PX / 2;
+const PARIS = { lat: 48.86, lon: 2.35 };
+const earth = await loadEarth("standard");
+
+function createView(
+  target: GeoPoint,
+  rangeKm: number,
+  camera: Partial<GlobeCamera> = {},
+): EarthView {
+  const defaults = { target, rangeKm, headingDeg: 0, tiltDeg: 0, fovDeg: 30, offsetY: 0 };
+  const projection = createProjection(
+    { ...defaults, ...camera },
+    { width: SIZE_PX, height: SIZE_PX },
+  );
+  return { projection, sunDirection: toUnitVector(target) };
+}
+
+function atMidnight(view: EarthView): EarthView {
+  return { ...view, sunDirection: scaleVector(view.sunDirection, -1) };
+}
+
+function render(view: EarthView): RenderedPixels {
+  return renderPixels(SIZE_PX, SIZE_PX, (canvas) => drawEarth(canvas, earth, view));
+}
+
+const getCenterPixel = (view: EarthView) => render(view).getPixel(CENTER_PX, CENTER_PX);
+const isAmber = ([red, green, blue]: number[]) => red > 140 && red > green && red > blue + 40;
+const isWater = ([red, green, blue]: number[]) => blue > green && blue > red;
+
+function countAmberPixels({ getPixel }: RenderedPixels): number {
+  const pixels = Array.from({ length: SIZE_PX ** 2 }, (_, index) =>
+    getPixel(index % SIZE_PX, index / SIZE_PX),
+  );
+  return pixels.filter(isAmber).length;
+}
+
+/** The mean change of colour between column `x` and the next. */
+function getColumnStep({ getPixel }: RenderedPixels, x: number): number {
+  let sum = 0;
+  for (let y = 0; y < SIZE_PX; y++) {
+    for (const channel of [0, 1, 2])
+      sum += Math.abs(getPixel(x, y)[channel] - getPixel(x + 1, y)[channel]);
+  }
+  return sum / SIZE_PX / 3;
+}
+
+describe("day and night", () => {
+  test("the night side shows city lights", () => {
+    expect(countAmberPixels(render(atMidnight(createView(PARIS, 600))))).toBeGreaterThan(20);
+  });
+
+  test("the day side shows no city lights", () => {
+    expect(countAmberPixels(render(createView(PARIS, 600)))).toBe(0);
+  });
+
+  test("unlit land is brighter than the sea at night", () => {
+    const sahara = getCenterPixel(atMidnight(createView({ lat: 22, lon: 12 }, 600)));
+    const mediterranean = getCenterPixel(atMidnight(createView({ lat: 35, lon: 18 }, 600)));
+    expect(sahara[1]).toBeGreaterThan(mediterranean[1] + 15);
+  });
+});
+
+test("the antimeridian shows no seam", () => {
+  const chukotka = render(createView({ lat: 67.5, lon: 180 }, 150));
+  const otherSteps = [-4, -3, -2, 0, 1, 2].map((offset) =>
+    getColumnStep(chukotka, CENTER_PX + offset),
+  );
+  expect(getColumnStep(chukotka, CENTER_PX - 1)).toBeLessThan(Math.max(...otherSteps) * 1.5);
+});
+
+test("the North Pole is water and the South Pole is ice", () => {
+  expect(isWater(getCenterPixel(createView({ lat: 90, lon: 0 }, 1000)))).toBe(true);
+  expect(Math.min(...getCenterPixel(createView({ lat: -90, lon: 0 }, 1000)))).toBeGreaterThan(190);
+});
+
+test("the ground reaches the bottom corners when much of the limb is behind the camera", () => {
+  const { getPixel } = render(createView({ lat: 22, lon: 12 }, 200, { tiltDeg: 75, fovDeg: 60 }));
+  expect(getPixel(0, SIZE_PX - 1)[0]).toBeGreaterThan(80);
+  expect(getPixel(SIZE_PX - 1, SIZE_PX - 1)[0]).toBeGreaterThan(80);
+});
+
+test("shading half the columns changes the picture by less than 2 levels on average", () => {
+  const view = createView({ lat: 52, lon: 4.3 }, 100, { tiltDeg: 50 });
+  const surface = Skia.Surface.Make(SIZE_PX, SIZE_PX)!;
+  drawEarth(surface.getCanvas(), earth, { ...view, surface });
+  const reduced = renderPixels(SIZE_PX, SIZE_PX, (canvas) =>
+    canvas.drawImage(surface.makeImageSnapshot(), 0, 0),
+  );
+  const { bytes } = render(view);
+  const difference = bytes.reduce(
+    (sum, value, index) => sum + Math.abs(value - reduced.bytes[index]),
+    0,
+  );
+  expect(difference / bytes.length).toBeLessThan(2);
+});
+
+describe("land masks", () => {
+  test("a mask shows an island that the global coastline lacks", async () => {
+    const norfolkIsland = { lat: -29.03, lon: 167.955 };
+    const view = {
+      ...createView(norfolkIsland, 60),
+      sunDirection: toUnitVector({ lat: 10, lon: 168 }),
+    };
+    expect(isWater(getCenterPixel(view))).toBe(true);
+    expect(
+      isWater(getCenterPixel({ ...view, landMasks: await createLandMasks([norfolkIsland]) })),
+    ).toBe(false);
+  });
+
+  test("neighbouring airports share one mask", async () => {
+    expect(await createLandMasks([PARIS, { lat: 51.47, lon: -0.45 }])).toHaveLength(1);
+  });
+
+  test("the masks of 21 airports fit in 19 MB", async () => {
+    const masks = await createLandMasks(
+      Array.from({ length: 21 }, (_, index) => ({ lat: -50, lon: index * 17 - 180 })),
+    );
+    expect(masks.reduce((sum, { sizePx }) => sum + 4 * sizePx ** 2, 0)).toBeLessThan(19e6);
+  });
+});
+
+test.each([175, -175])(
+  "a route texture continues across the antimeridian at longitude %d",
+  async (lon) => {
+    const routeTexture = await createRouteTexture(
+      [
+        [
+          { lat: 0, lon: 160 },
+          { lat: 0, lon: -160 },
+        ],
+      ],
+      [],
+    );
+    expect(isAmber(getCenterPixel({ ...createView({ lat: 0, lon }, 300), routeTexture }))).toBe(
+      true,
+    );
+  },
+);
+
+test("the full imagery takes less than 120 MB of texture memory", async () => {
+  const { textureByteCount } = await loadEarth("full");
+  expect(textureByteCount).toBeGreaterThan(earth.textureByteCount);
+  expect(textureByteCount).toBeLessThan(120e6);
+});
