@@ -21,8 +21,8 @@ function fillBand(context: Context, top: number, bottom: number, colors: string[
 
 function fillPath(context: Context, style: string | CanvasGradient, svgPath: string): void {
   context.fillStyle = style;
-  const path = new Path2D(svgPath);
-  context.fill(path, "nonzero");
+  // oxlint-disable-next-line unicorn/no-array-fill-with-reference-type -- a canvas, not an array
+  context.fill(new Path2D(svgPath));
 }
 
 /** A repeatable value from 0 to 1. */

@@ -3,6 +3,7 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useRef, useState } from "react";
 
+import { findFlights } from "@/core/films/film-flights";
 import { renderFilm } from "@/core/films/render-film";
 import { INITIAL_RENDER_PROGRESS, type RenderProgress } from "@/core/films/render-progress";
 import type { FilmOptions } from "@/core/films/timeline/film-input";
@@ -12,7 +13,7 @@ import { useConfirmation } from "./use-confirmation";
 import { useServices } from "./use-services";
 
 export interface FilmRender {
-  start: (flightIds: readonly string[], options: FilmOptions) => void;
+  start: (options: FilmOptions) => void;
   cancel: () => void;
   /** Null unless a render is running. */
   progress: RenderProgress | null;
@@ -21,7 +22,7 @@ export interface FilmRender {
 }
 
 /** A render that belongs to the calling screen. Leaving the screen asks first, then cancels it. */
-export function useFilmRender(): FilmRender {
+export function useFilmRender(flightIds: readonly string[]): FilmRender {
   const { t } = useLingui();
   const services = useServices();
   const navigation = useNavigation();
@@ -31,7 +32,7 @@ export function useFilmRender(): FilmRender {
   const [readyFilmId, setReadyFilmId] = useState<string | null>(null);
 
   const { run, isPending, error } = useAction(
-    async (flightIds: readonly string[], options: FilmOptions) => {
+    async (options: FilmOptions) => {
       const controller = new AbortController();
       controllerRef.current = controller;
       const request = { flightIds, options, controller, onProgress: setProgress };
@@ -42,20 +43,25 @@ export function useFilmRender(): FilmRender {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  usePreventRemove(isPending, async ({ data }) => {
-    const isConfirmed = await confirm({
+  async function confirmLeaving(): Promise<boolean> {
+    // Deleting one of the flights has already ended the render, and closes this screen.
+    if (findFlights(services.database, flightIds) === null) return true;
+    return confirm({
       title: t`Stop making this film?`,
       confirmLabel: t`Stop`,
       cancelLabel: t`Keep rendering`,
       isDestructive: true,
     });
-    if (isConfirmed) navigation.dispatch(data.action);
+  }
+
+  usePreventRemove(isPending, async ({ data }) => {
+    if (await confirmLeaving()) navigation.dispatch(data.action);
   });
 
   return {
-    start(flightIds, options) {
+    start(options) {
       setProgress(INITIAL_RENDER_PROGRESS);
-      run(flightIds, options);
+      run(options);
     },
     cancel: () => controllerRef.current?.abort(),
     progress: isPending ? progress : null,

@@ -9,7 +9,7 @@ import { loadFilm } from "@/render/film/load-film";
 import { freeSpaceCondition } from "@dev/fakes/file-store";
 import { encoderCondition } from "@dev/fakes/film-services";
 import { addSampleFlight } from "@dev/sample-flights";
-import { answerDialog, pressButton, renderApp } from "@test/render-app";
+import { answerDialog, pressButton, pressElement, renderApp } from "@test/render-app";
 import { createTestServices } from "@test/services";
 import { addStoredPhoto, listStoredFiles } from "@test/stored-media";
 
@@ -30,6 +30,10 @@ async function startStalledRender() {
   await pressButton("Render");
   await screen.findByText("1%");
   return context;
+}
+
+function chooseOption(name: string) {
+  return pressElement(screen.getByRole("radio", { name }));
 }
 
 /** Advances the clock and returns how many preview frames were drawn. */
@@ -66,14 +70,14 @@ describe("the preview", () => {
   test("is replaced, and the old one released, when an option changes", async () => {
     await openComposer();
     const firstFilm = await jest.mocked(loadFilm).mock.results[0].value;
-    fireEvent.press(screen.getByRole("radio", { name: "60 s" }));
+    await chooseOption("60 s");
     await waitFor(() => expect(firstFilm.dispose).toHaveBeenCalledTimes(1));
   });
 
   test("that fails to load still allows a render", async () => {
     await openComposer();
     jest.mocked(loadFilm).mockRejectedValueOnce(new Error("Out of memory"));
-    fireEvent.press(screen.getByRole("radio", { name: "30 s" }));
+    await chooseOption("30 s");
     expect(await screen.findByText(/No preview/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Render" })).toBeEnabled();
   });
@@ -86,7 +90,7 @@ test("preselects the model of the aircraft type", async () => {
 
 test("saves the chosen model on the flight", async () => {
   const { services, flightId } = await openComposer();
-  fireEvent.press(screen.getByRole("radio", { name: "Airbus A380" }));
+  await chooseOption("Airbus A380");
   await waitFor(() => expect(screen.getByRole("radio", { name: "Airbus A380" })).toBeChecked());
   expect(getFlight(services.database, flightId).aircraftModelId).toBe("a380");
 });
@@ -94,7 +98,7 @@ test("saves the chosen model on the flight", async () => {
 test("says how many photos fit the length", async () => {
   await openComposer({ photoCount: 7 });
   expect(screen.getByText(/^\d of 7 fit in 15 s$/)).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole("radio", { name: "60 s" }));
+  await chooseOption("60 s");
   expect(await screen.findByText("All 7 fit")).toBeOnTheScreen();
 });
 
@@ -105,8 +109,8 @@ test("says that it skips a missing photo", async () => {
 
 test("renders with the chosen options and opens the player", async () => {
   const { render } = await openComposer({ photoCount: 1 });
-  fireEvent.press(screen.getByRole("radio", { name: "30 s" }));
-  fireEvent(screen.getByRole("switch", { name: "Photos" }), "valueChange", false);
+  await chooseOption("30 s");
+  await act(async () => fireEvent(screen.getByLabelText("Photos"), "valueChange", false));
   await pressButton("Render");
   expect(await screen.findByRole("button", { name: "Save to Photos" })).toBeOnTheScreen();
   expect(render.mock.calls.map(([job]) => job.options)).toEqual([
@@ -128,6 +132,15 @@ test("going back during a render asks, then cancels it", async () => {
   await waitFor(() =>
     expect(listFilms(services.database, flightId)).toMatchObject([{ state: "cancelled" }]),
   );
+});
+
+test("deleting the flight during a render returns to Flights with no question and no file", async () => {
+  const { services, flightId } = await startStalledRender();
+  act(() => router.push(`/flights/${flightId}`));
+  await pressButton("Delete flight");
+  await answerDialog("Delete");
+  await waitFor(() => expect(screen).toHavePathname("/"));
+  await waitFor(() => expect(listStoredFiles(services)).toEqual([]));
 });
 
 test("low storage shows Not enough space", async () => {
@@ -154,7 +167,7 @@ describe("a journey", () => {
 
   test("saves the model on the selected flight only", async () => {
     const listSavedModels = await selectSecondLeg();
-    fireEvent.press(screen.getByRole("radio", { name: "Airbus A380" }));
+    await chooseOption("Airbus A380");
     await waitFor(() => expect(listSavedModels()).toEqual([null, "a380"]));
   });
 

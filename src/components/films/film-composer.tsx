@@ -44,15 +44,16 @@ export function FilmComposer({ flights, initialLengthSec }: FilmComposerProps): 
   const [selectedLegIndex, setSelectedLegIndex] = useState<number | null>(null);
   const options = { lengthSec, includesPhotos, units: useUnits() };
   const load = useLoadedFilm(flights, options);
-  const { start, cancel, progress, error, readyFilmId } = useFilmRender();
-  const flightIds = flights.map((flight) => flight.id);
+  const { start, cancel, progress, error, readyFilmId } = useFilmRender(
+    flights.map((flight) => flight.id),
+  );
 
   const footer = progress ? (
     <Button label={t`Cancel`} variant="secondary" onPress={cancel} />
   ) : (
     <>
       {error && <RenderFailure error={error} />}
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <SegmentedControl
           label={t`Length`}
           options={FILM_LENGTHS_SEC.map((seconds) => ({
@@ -61,13 +62,13 @@ export function FilmComposer({ flights, initialLengthSec }: FilmComposerProps): 
           }))}
           value={lengthSec}
           onChange={setLengthSec}
-          className="flex-1"
+          className="grow-9 basis-38"
         />
         <Button
           label={t`Render`}
           icon={IconMovie}
-          className="px-4"
-          onPress={() => start(flightIds, options)}
+          className="grow px-4"
+          onPress={() => start(options)}
         />
       </View>
     </>

@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import IconCamera from "@tabler/icons-react-native/IconCamera";
 import IconMovieOff from "@tabler/icons-react-native/IconMovieOff";
+import { LinearGradient } from "expo-linear-gradient";
 import { useRef, type ReactNode } from "react";
 import { ActivityIndicator, useWindowDimensions, View } from "react-native";
 
@@ -27,6 +28,16 @@ const HEIGHT_FRACTION = 0.485;
 const SIDE_WIDTH = 16 + 44 + 12;
 /** About the preview's own pixels: a larger capture would only be upscaled. */
 const CAPTURE_SIZE = { width: 720, height: 1280 };
+
+const SCRIM_STYLE = {
+  position: "absolute",
+  left: 0,
+  right: 0,
+  bottom: 0,
+  flexDirection: "row",
+  paddingLeft: 16,
+  paddingRight: 12,
+} as const;
 
 interface PreviewSize {
   width: number;
@@ -74,9 +85,9 @@ function LivePreview({ film, size, isSuspended, selectedLegIndex }: LivePreviewP
           <FilmCanvas film={film} timeSec={playback.timeSec} {...size} />
         </View>
         {!isSuspended && (
-          <View className="absolute inset-x-0 bottom-0 flex-row bg-linear-to-t from-black/70 to-transparent pr-3 pl-4">
+          <LinearGradient colors={["#00000000", "#000000b3"]} style={SCRIM_STYLE}>
             <Scrubber playback={playback} />
-          </View>
+          </LinearGradient>
         )}
       </Card>
       {!isSuspended && (
