@@ -21,6 +21,7 @@ import { RecordingsSection } from "@/components/recording/recordings-section";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
+import { Section } from "@/components/ui/section";
 import { getFlightPhase, type Flight } from "@/core/flights/flight";
 import { MINUTE_MS } from "@/core/time/durations";
 import { useAircraftMarker } from "@/hooks/use-aircraft-marker";
@@ -81,7 +82,11 @@ export function FlightDetail({ flight }: { flight: Flight }): ReactNode {
       {!isPast && <RecordingsSection flight={flight} />}
       <FilmsSection flight={flight} />
       <PhotosSection flight={flight} />
-      <AircraftCard flight={flight} />
+      {(flight.aircraftType !== null || flight.airline !== null) && (
+        <Section title={t`Aircraft`}>
+          <AircraftCard flight={flight} />
+        </Section>
+      )}
       {isPast && <RecordingsSection flight={flight} />}
       <FlownPathSection flight={flight} />
       <RowGroup>
