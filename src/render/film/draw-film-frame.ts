@@ -8,7 +8,8 @@ import { drawAirports } from "./draw-airports";
 import { drawCounters } from "./draw-counters";
 import { drawFilmAircraft } from "./draw-film-aircraft";
 import { drawLabelLeaders, drawLabelTexts, listVisibleLabels } from "./draw-labels";
-import { drawClosing, drawHeaderScrim, drawOpening } from "./draw-titles";
+import { drawSunScrim } from "./draw-scrims";
+import { drawClosing, drawOpening } from "./draw-titles";
 import { drawTrails } from "./draw-trail";
 import type { FilmResources } from "./film-resources";
 import { drawPhotoCard, drawPhotoLeader, findVisiblePhoto } from "./photo-cards";
@@ -33,7 +34,7 @@ export function drawFilmFrame(
   const photo = findVisiblePhoto(timeline, resources, scene);
 
   drawEarth(canvas, earth, { projection, sunDirection, landMasks, pixelRatio, surface });
-  drawHeaderScrim(canvas, paints, scene);
+  drawSunScrim(canvas, paints.scrim, scene);
   drawTrails(canvas, timeline, resources, scene);
   drawLabelLeaders(canvas, paints, labels);
   drawAirports(canvas, timeline, paints, scene);

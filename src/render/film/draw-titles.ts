@@ -1,13 +1,9 @@
 import type { SkCanvas, SkPaint } from "@shopify/react-native-skia";
 
 import { easeOut, smoothstep } from "@/core/films/timeline/easing";
-import { FILM_HEIGHT_PX, FILM_WIDTH_PX } from "@/core/films/timeline/film-input";
-import type { FilmScene } from "@/core/films/timeline/film-scene";
 import type { FilmTimeline } from "@/core/films/timeline/film-timeline";
-import { projectPosition } from "@/core/geo/camera";
-import { addVectors } from "@/core/geo/vector";
 
-import { CLOSING_SCRIM_TOP, HEADER_SCRIM_BOTTOM, type FilmPaints } from "./film-paints";
+import { drawFiguresScrim } from "./draw-scrims";
 import type { FilmResources } from "./film-resources";
 import { drawSprite } from "./sprite";
 import type { TitlePart } from "./title-sprites";
@@ -27,23 +23,6 @@ function drawParts(
     const arrival = easeOut(0, RISE_SEC, elapsedSec - index * staggerSec);
     drawSprite(canvas, paint, sprite, x, y + RISE_PX * (1 - arrival), arrival * opacity);
   });
-}
-
-/** The text at the top stands on the black of space, which needs a scrim only when the sun is there. */
-export function drawHeaderScrim(
-  canvas: SkCanvas,
-  { headerScrim }: FilmPaints,
-  { projection, sunDirection }: FilmScene,
-): void {
-  const { x, y, depth } = projectPosition(
-    projection,
-    addVectors(projection.position, sunDirection),
-  );
-  const outsidePx = Math.max(-x, x - FILM_WIDTH_PX, -y, y - HEADER_SCRIM_BOTTOM);
-  const opacity = depth > 0 ? smoothstep(120, 0, outsidePx) : 0;
-  if (opacity === 0) return;
-  headerScrim.setAlphaf(opacity);
-  canvas.drawRect({ x: 0, y: 0, width: FILM_WIDTH_PX, height: HEADER_SCRIM_BOTTOM }, headerScrim);
 }
 
 export function drawOpening(
@@ -73,17 +52,7 @@ export function drawClosing(
   timeSec: number,
 ): void {
   const elapsedSec = timeSec - timeline.pullBack.startSec - 0.5;
-  if (elapsedSec <= -0.2) return;
-  const { closingScrim, sprite } = resources.paints;
-  closingScrim.setAlphaf(smoothstep(-0.2, 0.5, elapsedSec));
-  canvas.drawRect(
-    {
-      x: 0,
-      y: CLOSING_SCRIM_TOP,
-      width: FILM_WIDTH_PX,
-      height: FILM_HEIGHT_PX - CLOSING_SCRIM_TOP,
-    },
-    closingScrim,
-  );
+  const { scrim, sprite } = resources.paints;
+  drawFiguresScrim(canvas, scrim, smoothstep(-0.2, 0.5, elapsedSec));
   drawParts(canvas, sprite, resources.closingCard, { elapsedSec, staggerSec: 0.05, opacity: 1 });
 }

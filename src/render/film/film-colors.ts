@@ -1,9 +1,10 @@
-/** The theme's colours, which Skia cannot read from the style sheet. */
+import { COLORS } from "@/lib/colors";
+
 export const FILM_COLORS = {
-  background: "#05070D",
-  text: "#F4EFE6",
+  background: COLORS.background,
+  text: COLORS.foreground,
   muted: "#B9C0CE",
-  accent: "#F5A843",
+  accent: COLORS.primary,
   trail: "#FFCB72",
   sea: "#E2F1FF",
   seaScrim: "rgba(4, 20, 48, 0.66)",

@@ -1,17 +1,12 @@
-import { BlendMode, Skia, TileMode, type SkPaint } from "@shopify/react-native-skia";
-
-import { FILM_HEIGHT_PX } from "@/core/films/timeline/film-input";
-import { CLOSING_FIGURES_TOP } from "@/core/films/timeline/film-layout";
+import { Skia, type SkPaint } from "@shopify/react-native-skia";
 
 import { FILM_COLORS } from "./film-colors";
 import { createPaint, type PaintOptions } from "./paints";
 import { createRibbonPaint, type RibbonStyle } from "./ribbon";
 
-export const HEADER_SCRIM_BOTTOM = 520;
-export const CLOSING_SCRIM_TOP = CLOSING_FIGURES_TOP - 190;
-
 const PLAIN_PAINTS = {
   sprite: { color: "white" },
+  scrim: { color: "white" },
   text: { color: FILM_COLORS.text },
   mutedText: { color: FILM_COLORS.muted },
   barFlown: { color: FILM_COLORS.accent, strokeWidth: 5 },
@@ -35,11 +30,7 @@ const RIBBON_PAINTS = {
 
 /** Made once per film. Drawing code sets the alpha of a paint that fades before each use. */
 export type FilmPaints = Record<
-  | keyof typeof PLAIN_PAINTS
-  | keyof typeof RIBBON_PAINTS
-  | "bridge"
-  | "headerScrim"
-  | "closingScrim",
+  keyof typeof PLAIN_PAINTS | keyof typeof RIBBON_PAINTS | "bridge",
   SkPaint
 >;
 
@@ -51,45 +42,11 @@ function createBridgePaint(): SkPaint {
   return paint;
 }
 
-/** A vertical gradient of `color`, through `stops` of a row and an alpha. */
-function createScrimPaint(
-  color: string,
-  blendMode: BlendMode,
-  stops: readonly [y: number, alpha: number][],
-): SkPaint {
-  const [red, green, blue] = Skia.Color(color);
-  const shader = Skia.Shader.MakeLinearGradient(
-    { x: 0, y: 0 },
-    { x: 0, y: FILM_HEIGHT_PX },
-    stops.map(([, alpha]) => Float32Array.of(red, green, blue, alpha)),
-    stops.map(([y]) => y / FILM_HEIGHT_PX),
-    TileMode.Clamp,
-  );
-  const paint = Skia.Paint();
-  paint.setShader(shader);
-  paint.setBlendMode(blendMode);
-
-  shader.dispose();
-  return paint;
-}
-
 export function createFilmPaints(): FilmPaints {
   return {
     ...mapValues(PLAIN_PAINTS, createPaint),
     ...mapValues(RIBBON_PAINTS, createRibbonPaint),
     bridge: createBridgePaint(),
-    // Multiplying turns the sun orange, where a black veil would turn it grey.
-    headerScrim: createScrimPaint(FILM_COLORS.sunFilter, BlendMode.Multiply, [
-      [HEADER_SCRIM_BOTTOM - 90, 1],
-      [HEADER_SCRIM_BOTTOM, 0],
-    ]),
-    closingScrim: createScrimPaint(FILM_COLORS.background, BlendMode.SrcOver, [
-      [CLOSING_SCRIM_TOP, 0],
-      [CLOSING_SCRIM_TOP + 60, 0.08],
-      [CLOSING_SCRIM_TOP + 130, 0.4],
-      [CLOSING_FIGURES_TOP + 10, 0.74],
-      [CLOSING_FIGURES_TOP + 120, 0.82],
-    ]),
   };
 }
 

@@ -66,7 +66,7 @@ const DIRECTIONS = [
 ];
 const MAX_SEA_LINE_LENGTH = 11;
 
-/** Breaks a long sea name at the space that gives the most even lines. */
+/** Breaks a long sea name at the space that gives the most even lines, the later one in a tie. */
 export function getLabelLines(kind: LabelKind, text: string): string[] {
   const words = text.split(" ");
   if (kind !== "sea" || text.length <= MAX_SEA_LINE_LENGTH || words.length === 1) return [text];
@@ -74,6 +74,7 @@ export function getLabelLines(kind: LabelKind, text: string): string[] {
   return words
     .slice(1)
     .map((_, index) => [words.slice(0, index + 1).join(" "), words.slice(index + 1).join(" ")])
+    .reverse()
     .sort((a, b) => getLongestLength(a) - getLongestLength(b))[0];
 }
 

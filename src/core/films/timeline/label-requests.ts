@@ -23,6 +23,7 @@ export interface LabelRequest extends TimeSpan {
 
 const MAX_CITY_DISTANCE_KM = 50;
 const SIMPLIFICATION_ERROR_KM = 2;
+const MAX_CITY_CANDIDATE_COUNT = 60;
 const MIN_CITY_INTERVAL_SEC = 0.6;
 /** A city closer to an airport than this fraction of the camera's altitude would crowd its label. */
 const AIRPORT_CLEARANCE_PER_ALTITUDE = 0.08;
@@ -106,7 +107,7 @@ function requestCities(leg: FilmLeg): LabelRequest[] {
       ),
     )
     .sort((a, b) => b.population - a.population)
-    .slice(0, 60);
+    .slice(0, MAX_CITY_CANDIDATE_COUNT);
 
   const altitudeProgress = path.cruiseCameraAltitudeKm / getPathLengthKm(route);
   const passes: { progress: number; timeSec: number }[] = [];

@@ -1,6 +1,7 @@
 import type { RouteVertex } from "@/core/geo/geo-point";
 import { EARTH_RADIUS_KM } from "@/core/geo/great-circle";
 import {
+  getDotProduct,
   normalizeVector,
   scaleVector,
   subtractVectors,
@@ -171,6 +172,6 @@ export function getPathTime({ sampleTimes }: LegPath, progress: number): number 
 
 /** The progress at which the path comes closest to the unit vector `point`. */
 export function findClosestProgress({ samples }: LegPath, point: Vector3): number {
-  const angles = samples.map((sample) => getAngle(sample.ground, point));
-  return angles.indexOf(Math.min(...angles)) / (samples.length - 1);
+  const cosines = samples.map((sample) => getDotProduct(sample.ground, point));
+  return cosines.indexOf(Math.max(...cosines)) / (samples.length - 1);
 }

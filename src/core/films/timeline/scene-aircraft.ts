@@ -33,7 +33,7 @@ export interface SceneAircraft {
 
 const MAX_BANK = 0.36;
 const MAX_PITCH = 0.2;
-const MIN_VIEW_ELEVATION_SINE = 0.55;
+const VIEW_ELEVATION_SINE = 0.64;
 const SWAY_BANK = 0.11;
 /** Ahead of and beside the centre, in aircraft lengths. */
 const AIRCRAFT_PART_OFFSETS = [
@@ -89,9 +89,12 @@ function getPivotAngle(motion: FilmMotion, legIndex: number, timeSec: number): n
   return turn * (smoothstep(-changeSec, changeSec, timeSec - next.startSec) - Number(isFirstHalf));
 }
 
-/** A low camera would see the wings edge-on. This shows more of them and keeps the course on screen. */
-function tipTowardViewer(forward: Vector3, up: Vector3): { forward: Vector3; up: Vector3 } {
-  const tippedUp = normalizeVector([up[0], up[1], Math.hypot(up[2], MIN_VIEW_ELEVATION_SINE)]);
+/**
+ * A low camera would see the wings edge-on, and a high one only the roof. This tips the aircraft toward
+ * a three-quarter view and keeps its course on screen.
+ */
+function tipToThreeQuarterView(forward: Vector3, up: Vector3): { forward: Vector3; up: Vector3 } {
+  const tippedUp = normalizeVector([up[0], up[1], VIEW_ELEVATION_SINE]);
   const forwardZ = -(forward[0] * tippedUp[0] + forward[1] * tippedUp[1]) / tippedUp[2];
   return { forward: normalizeVector([forward[0], forward[1], forwardZ]), up: tippedUp };
 }
@@ -126,7 +129,7 @@ export function getSceneAircraft(
     ];
   }
   const heading = turnTangent(ground, direction, getPivotAngle(motion, legIndex, timeSec));
-  const level = tipTowardViewer(toViewSpace(heading), toViewSpace(ground));
+  const level = tipToThreeQuarterView(toViewSpace(heading), toViewSpace(ground));
   const forward = moveAlong(level.forward, level.up, motion.isWide ? 0 : pitch);
   const pitchedUp = getTangent(forward, level.up);
   // On the whole Earth the aircraft can pass behind the limb, and shrinks as it does.
