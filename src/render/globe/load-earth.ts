@@ -29,7 +29,7 @@ export interface Earth {
   skyEffect: SkRuntimeEffect;
   /** Day, lights with clouds, terrain and detail, in the order of the ground shader's children. */
   farImageShaders: SkShader[];
-  /** The same for views that magnify the imagery, which need not read mipmaps of the lights. */
+  /** The same for views that magnify the imagery, which read one mipmap level of the lights, not two. */
   nearImageShaders: SkShader[];
   /** Stands in for an absent child of the ground shader. */
   emptyShader: SkShader;
@@ -80,7 +80,12 @@ async function createEarth(quality: EarthQuality): Promise<Earth> {
     groundEffect: compileEffect(GROUND_SOURCE),
     skyEffect: compileEffect(SKY_SOURCE),
     farImageShaders: [dayShader, createImageShader(lights, mipmapped), terrainShader, detailShader],
-    nearImageShaders: [dayShader, createImageShader(lights), terrainShader, detailShader],
+    nearImageShaders: [
+      dayShader,
+      createImageShader(lights, { ...MAP_SAMPLING, mipmap: MipmapMode.Nearest }),
+      terrainShader,
+      detailShader,
+    ],
     emptyShader: Skia.Shader.MakeColor(Skia.Color("transparent")),
     stars: createStars(),
     textureByteCount:
