@@ -87,12 +87,13 @@ export function getBounds(points: SkPoint[], margin: number): SkRect {
     if (y < top) top = y;
     if (y > bottom) bottom = y;
   }
-  return {
-    x: left - margin,
-    y: top - margin,
-    width: right - left + 2 * margin,
-    height: bottom - top + 2 * margin,
-  };
+  // Native saveLayer reads a plain object's bounds after freeing them, so this is a Skia rect.
+  return Skia.XYWHRect(
+    left - margin,
+    top - margin,
+    right - left + 2 * margin,
+    bottom - top + 2 * margin,
+  );
 }
 
 export function drawAircraft(

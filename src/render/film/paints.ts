@@ -24,9 +24,8 @@ export function createPaint({ color, strokeWidth, blurSigma }: PaintOptions): Sk
     paint.setStrokeJoin(StrokeJoin.Round);
   }
   if (blurSigma) {
-    const blur = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, blurSigma, true);
-    paint.setMaskFilter(blur);
-    blur.dispose();
+    // Not disposed of: a native mask filter has no dispose method.
+    paint.setMaskFilter(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, blurSigma, true));
   }
   return paint;
 }
