@@ -39,6 +39,19 @@ test("an imported log appears in the statistics", async ({ app, page }) => {
   await expect(page.getByLabel("Flights: 2", { exact: true })).toBeVisible();
 });
 
+test("a flight with only a year, from a closed airport, opens in the film composer", async ({
+  app,
+  page,
+}) => {
+  await app.pressButton("Import from another app");
+  const buffer = Buffer.from("Date,From,To,Airline\n1987,TXL,JFK,Pan Am\n");
+  await chooseDocument(app, "Choose a CSV file", { name: "flights.csv", buffer });
+  await app.pressButton("Import 1 flight");
+  await page.getByRole("link", { name: /Berlin to New York/ }).click();
+  await app.pressButton("Make Film");
+  await expect(page.getByRole("button", { name: "Render" })).toBeEnabled();
+});
+
 test("statistics share as a picture", async ({ app }) => {
   await app.runAction("importSampleLog");
   await app.navigate("/statistics");

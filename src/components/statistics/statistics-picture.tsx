@@ -20,9 +20,9 @@ function PictureText(props: ComponentProps<typeof Text>): ReactNode {
 
 function Figures({ statistics }: { statistics: Statistics }): ReactNode {
   return (
-    <View className="flex-row">
+    <View className="flex-row justify-around">
       {listHeadlineFigures(statistics).map(({ value, label }) => (
-        <View key={label} className="flex-1 items-center">
+        <View key={label} className="items-center">
           <PictureText variant="figure">{value}</PictureText>
           <PictureText variant="overline" className="text-[9px]">
             {label}
@@ -78,7 +78,7 @@ export function StatisticsPicture({ statistics, ref }: StatisticsPictureProps): 
       </View>
       <View className="-mt-5 gap-3 px-6">
         <View className="items-center">
-          <PictureText variant="display" className="text-[48px] leading-[56px]">
+          <PictureText variant="display" className="text-[46px] leading-[56px]">
             {`${formatInteger(convertDistance(distanceKm, units))} ${units}`}
           </PictureText>
           <PictureText className="font-sans-medium text-[14px] leading-[18px] text-primary">

@@ -23,7 +23,7 @@ const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
 const DEFLATE_METHOD = 8;
 
 const MAX_DIRECTORY_BYTES = 16 * 1024 * 1024;
-export const COPY_CHUNK_BYTES = 1024 * 1024;
+export const COPY_CHUNK_BYTES = 512 * 1024;
 /** Deflate expands at most about 1,000 times, which bounds the output of one chunk. */
 const INFLATE_CHUNK_BYTES = 16 * 1024;
 

@@ -3,7 +3,7 @@ import Papa from "papaparse";
 import { getAirportCode, type Airport } from "@/core/airports/airport";
 import type { Flight } from "@/core/flights/flight";
 import { OVERWING_COLUMNS } from "@/core/imports/formats/overwing";
-import { resolveLocalTime, toLocalTime } from "@/core/time/local-time";
+import { resolveLocalTime, toIsoInstant, toLocalTime } from "@/core/time/local-time";
 
 import { addFormulaGuards } from "./formula-guard";
 
@@ -15,11 +15,12 @@ const BYTE_ORDER_MARK = "\uFEFF";
 /** The airport's local time, or UTC for the rare time that a local one would not give back. */
 function formatTime(instant: string | null, airport: Airport): string {
   if (instant === null) return "";
-  const { date, time } = toLocalTime(instant, airport.tz);
-  const seconds = instant.slice(16, 19);
+  const epochMs = Date.parse(instant);
+  const { date, time } = toLocalTime(epochMs, airport.tz);
+  const seconds = toIsoInstant(epochMs).slice(16, 19);
   const local = { date, time: seconds === ":00" ? time : time + seconds };
   const [firstOccurrence] = resolveLocalTime(local, airport.tz).instants;
-  return firstOccurrence === Date.parse(instant) ? `${local.date}T${local.time}` : instant;
+  return firstOccurrence === epochMs ? `${local.date}T${local.time}` : instant;
 }
 
 function formatHoursAndMinutes(durationMin: number | null): string {
