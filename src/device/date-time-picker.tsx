@@ -1,5 +1,5 @@
-import NativeDateTimePicker from "@react-native-community/datetimepicker";
-import type { ReactNode } from "react";
+import InlinePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { Platform } from "react-native";
 
 import { toDeviceLocalTime } from "@/core/time/local-time";
@@ -11,28 +11,54 @@ import type { DateTimePickerProps } from "@/services/date-time-picker";
 const NEUTRAL_DATE = "2020-01-15";
 const NEUTRAL_TIME = "12:00";
 
-export function DateTimePicker(props: DateTimePickerProps): ReactNode {
-  const { mode, value, label, uses24HourClock, onChange, onClose } = props;
-  const pickerValue = new Date(
-    mode === "date" ? `${value}T${NEUTRAL_TIME}:00` : `${NEUTRAL_DATE}T${value}:00`,
-  );
+function toPickerDate({ mode, value }: DateTimePickerProps): Date {
+  return new Date(mode === "date" ? `${value}T${NEUTRAL_TIME}:00` : `${NEUTRAL_DATE}T${value}:00`);
+}
 
-  function handleValueChange(_event: unknown, date: Date): void {
-    // Android's dialog has closed by now, and would reopen if it were rendered with the new value.
-    if (Platform.OS === "android") onClose();
-    onChange(toDeviceLocalTime(date.getTime())[mode]);
-  }
+function reportPickedDate({ mode, onChange }: DateTimePickerProps, date: Date): void {
+  onChange(toDeviceLocalTime(date.getTime())[mode]);
+}
 
-  const sharedProps = { mode, value: pickerValue, onValueChange: handleValueChange };
-  return Platform.OS === "android" ? (
-    <NativeDateTimePicker {...sharedProps} is24Hour={uses24HourClock} onDismiss={onClose} />
-  ) : (
-    <NativeDateTimePicker
-      {...sharedProps}
-      display={mode === "date" ? "inline" : "spinner"}
+/**
+ * Opens its dialog once. The library's component opens it again whenever a callback prop changes,
+ * which resets the user's selection.
+ */
+function AndroidPicker(props: DateTimePickerProps): ReactNode {
+  const { mode } = props;
+  const closePicker = useEffectEvent((pickedDate?: Date) => {
+    props.onClose();
+    if (pickedDate) reportPickedDate(props, pickedDate);
+  });
+  const getInitialOptions = useEffectEvent(() => ({
+    value: toPickerDate(props),
+    is24Hour: props.uses24HourClock,
+  }));
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...getInitialOptions(),
+      mode,
+      onValueChange: (_event, date) => closePicker(date),
+      onDismiss: () => closePicker(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}
+
+function IosPicker(props: DateTimePickerProps): ReactNode {
+  return (
+    <InlinePicker
+      mode={props.mode}
+      value={toPickerDate(props)}
+      onValueChange={(_event, date) => reportPickedDate(props, date)}
+      display={props.mode === "date" ? "inline" : "spinner"}
       themeVariant="dark"
       accentColor={COLORS.primary}
-      accessibilityLabel={label}
+      accessibilityLabel={props.label}
     />
   );
 }
+
+export const DateTimePicker = Platform.OS === "android" ? AndroidPicker : IosPicker;
