@@ -10,6 +10,7 @@ import { DEV_API_PORT } from "../api-url";
 import { AppPage, PHONE_CONTEXT_OPTIONS } from "../tools/app-page";
 import { ensureMetroRunning, ensureRunning } from "../tools/background-process";
 import { getChromiumOptions } from "../tools/chromium";
+import { enlargeText } from "./large-text";
 import type { Capture, Scenario } from "./scenario";
 
 const SCENARIO_DIRECTORY = path.join(__dirname, "scenarios");
@@ -59,6 +60,9 @@ async function runScenario(browser: Browser, scenario: Scenario): Promise<string
   const capture: Capture = async (name, { isMain } = {}) => {
     await saveScreenshot(name);
     if (!isMain) return;
+    const restoreText = await enlargeText(page);
+    await saveScreenshot(`${name}-large-text`);
+    await restoreText();
     await emulatePhone(SMALL_PHONE);
     await saveScreenshot(`${name}-small`);
     await emulatePhone(PHONE);

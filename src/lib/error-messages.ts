@@ -1,15 +1,16 @@
 import { t } from "@lingui/core/macro";
 
 import { AppError, type ErrorCode, type ErrorDetails } from "@/core/app-error";
+import { describeFilmFailure } from "@/utils/film-text";
 
 const ERROR_MESSAGES: Record<ErrorCode, (details: ErrorDetails) => string> = {
   flight_not_found: () => t`This flight is no longer in your log.`,
   arrival_not_after_departure: () => t`Arrival must be after departure.`,
   invalid_local_time: () => t`That date or time isn’t valid.`,
   not_enough_space: () => t`Not enough space`,
-  encoder_failed: () => t`The film couldn’t be made. Try again.`,
-  encoder_unsupported: () => t`This phone can’t make 1080 × 1920 video.`,
-  render_interrupted: () => t`Overwing closed before the film was finished.`,
+  encoder_failed: () => describeFilmFailure("encoder_failed").title,
+  encoder_unsupported: () => describeFilmFailure("encoder_unsupported").title,
+  render_interrupted: () => describeFilmFailure("render_interrupted").title,
   render_in_progress: () => t`Another film is still rendering.`,
   journey_flight_count: () => t`A journey needs 2 to 20 flights.`,
   photo_library_denied: () => t`Overwing isn’t allowed to add to your photo library.`,
