@@ -174,8 +174,8 @@ half4 main(float2 point) {
 
   if (hasNight > 0.0) {
     float luminance = dot(albedo, float3(0.35, 0.55, 0.1));
-    float3 moonlit = mix(albedo, float3(luminance), 0.6) * float3(0.19, 0.27, 0.42)
-      + mix(float3(0.0, 0.016, 0.05), float3(0.025, 0.035, 0.075), land);
+    float3 moonlit = mix(albedo, float3(luminance), 0.6) * float3(0.19, 0.27, 0.39)
+      + mix(float3(0.004, 0.026, 0.07), float3(0.028, 0.04, 0.085), land);
     float darkness = 1.0 - smoothstep(-0.07, 0.1, sunSine);
     // At dusk the blue sky lights the ground, and the sea mirrors it.
     color += moonlit * ((1.0 - daylight) * (1.0 + daylight * 1.6));

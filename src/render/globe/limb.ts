@@ -21,7 +21,7 @@ export function getLimbPolygon(
   const distance = getVectorLength(position);
   const nadirUp = -getDotProduct(position, projection.up) / distance;
   const nadirForward = -getDotProduct(position, projection.forward) / distance;
-  const axial = Math.sqrt(distance * distance - radius * radius) / distance;
+  const axial = Math.sqrt(Math.max(0, distance * distance - radius * radius)) / distance;
   const radial = radius / distance / (fit === "outside" ? Math.cos(Math.PI / SEGMENT_COUNT) : 1);
 
   const points: SkPoint[] = [];

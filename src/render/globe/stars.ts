@@ -10,10 +10,10 @@ import {
 import type { Projection } from "@/core/geo/camera";
 import { getDotProduct, type Vector3 } from "@/core/geo/vector";
 
-const STAR_COUNT = 2000;
+const STAR_COUNT = 3000;
 /** Diameters are fractions of the viewport's width. */
 const STAR_CLASSES = [
-  { color: "rgba(176, 196, 255, 0.34)", diameter: 0.0019 },
+  { color: "rgba(176, 196, 255, 0.42)", diameter: 0.0019 },
   { color: "rgba(255, 240, 222, 0.55)", diameter: 0.0024 },
   { color: "rgba(226, 236, 255, 0.9)", diameter: 0.0031 },
 ];
