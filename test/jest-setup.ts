@@ -5,7 +5,7 @@ import { getDefaultStore } from "jotai";
 import { restoreConditionValues } from "@dev/fakes/controls";
 import { openDialogAtom } from "@dev/fakes/dialog";
 
-jest.mock("burnt", () => ({ toast: jest.fn() }));
+jest.mock("burnt", () => ({ alert: jest.fn(), toast: jest.fn() }));
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
