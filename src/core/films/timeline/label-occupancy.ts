@@ -20,6 +20,9 @@ export const MAX_LABEL_COUNT = 5;
 /** Also covers the movement between two keyframes. */
 const MARGIN_PX = 18;
 
+/** A label may point at a place this far beyond the side of the frame, which gives it more time. */
+const MAX_OFFSCREEN_PX = 160;
+
 /** What is taken on screen at one keyframe. */
 export interface Occupancy {
   scene: FilmScene;
@@ -64,9 +67,13 @@ function overlapsAircraft(occupancy: Occupancy, box: Box): boolean {
   return occupancy.aircraftPartBoxes.some((part) => doBoxesOverlap(box, part));
 }
 
-/** Whether a label fits in `box`, with its place at `point` in view. */
+/** Whether a label fits in `box`, for a place at `point`. */
 export function hasRoom(occupancy: Occupancy, box: Box, point: ScreenPoint): boolean {
-  if (!point.isVisible || point.x < 0 || point.x > FILM_WIDTH_PX || point.y > FILM_HEIGHT_PX)
+  if (
+    !point.isVisible ||
+    Math.abs(point.x - FILM_WIDTH_PX / 2) > FILM_WIDTH_PX / 2 + MAX_OFFSCREEN_PX ||
+    point.y > FILM_HEIGHT_PX
+  )
     return false;
   if (
     occupancy.labelCount >= MAX_LABEL_COUNT ||

@@ -31,7 +31,7 @@ export interface SceneAircraft {
   airborne: number;
 }
 
-const MAX_BANK = 0.36;
+const MAX_BANK = 0.28;
 const MAX_PITCH = 0.2;
 const VIEW_ELEVATION_SINE = 0.64;
 const SWAY_BANK = 0.11;
