@@ -2,12 +2,14 @@
 import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 
+import { withAndroidAccent } from "./config/android-accent";
 import { withFollowing } from "./config/following";
 import { withMedia } from "./config/media";
 import { PRIVACY_MANIFEST } from "./config/privacy-manifest";
 import { withRecording } from "./config/recording";
 
 const APP_ID = "app.overwing";
+const ACCENT_COLOR = "#f5a843";
 const BACKGROUND_COLOR = "#05070d";
 
 const baseConfig: ExpoConfig = {
@@ -37,6 +39,7 @@ const baseConfig: ExpoConfig = {
     },
     // Libraries declare these. Photos come through the system picker, which needs no permission.
     blockedPermissions: [
+      "android.permission.CAMERA",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
     ],
@@ -53,4 +56,4 @@ const baseConfig: ExpoConfig = {
   experiments: { reactCompiler: true },
 };
 
-export default withFollowing(withRecording(withMedia(baseConfig)));
+export default withFollowing(withRecording(withMedia(withAndroidAccent(baseConfig, ACCENT_COLOR))));
