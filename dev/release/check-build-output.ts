@@ -22,11 +22,14 @@ const ANDROID_PERMISSIONS = [
 ];
 
 const IOS_PERMISSION_TEXTS = [
+  // This and the motion text are never shown. Libraries link those APIs, so Apple requires both.
+  "NSCameraUsageDescription",
   // Added for the development client, whose plugin strips it from release builds.
   "NSLocalNetworkUsageDescription",
   "NSLocationAlwaysAndWhenInUseUsageDescription",
   "NSLocationAlwaysUsageDescription",
   "NSLocationWhenInUseUsageDescription",
+  "NSMotionUsageDescription",
   "NSPhotoLibraryAddUsageDescription",
   "NSPhotoLibraryUsageDescription",
 ];
