@@ -72,6 +72,12 @@ function listOptions(motion: FilmMotion, request: LabelRequest, scene: FilmScene
   return request.kind === "sea" ? clear : [...clear, ...covering];
 }
 
+/** A sea's name must lie on its anchor, which is in the water. Any other label must not hide its dot. */
+function isMisplaced({ kind }: LabelRequest, box: Box, point: ScreenPoint): boolean {
+  if (kind !== "sea") return doBoxesOverlap(box, toPointBox(point), 10);
+  return box.top < MIN_SEA_LABEL_TOP || !doBoxesOverlap(box, toPointBox(point), -24);
+}
+
 function findLongestRun(
   request: LabelRequest,
   relativeBox: Box,
@@ -82,11 +88,8 @@ function findLongestRun(
   let start = 0;
   for (let index = 0; index < window.length && window.length - start > MIN_KEYFRAME_SPAN; index++) {
     const box = getScreenBox(relativeBox, points[index]);
-    const isMisplaced =
-      request.kind === "sea"
-        ? box.top < MIN_SEA_LABEL_TOP
-        : doBoxesOverlap(box, toPointBox(points[index]), 10);
-    if (isMisplaced || !hasRoom(window[index], box, points[index])) start = index + 1;
+    if (isMisplaced(request, box, points[index]) || !hasRoom(window[index], box, points[index]))
+      start = index + 1;
     else if (index - start > longest.end - longest.start) longest = { start, end: index };
   }
   return longest;
