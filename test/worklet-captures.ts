@@ -20,7 +20,11 @@ function compileModule(
     filename,
     configFile: false,
     presets: ["@babel/preset-typescript"],
-    plugins: [["react-native-worklets/plugin", { disableSourceMaps: true }]],
+    // React Compiler runs first, as in the app, and may move a callback out of its worklet.
+    plugins: [
+      "babel-plugin-react-compiler",
+      ["react-native-worklets/plugin", { disableSourceMaps: true }],
+    ],
   })!;
   const ast = parseSync(code!, { configFile: false, parserOpts: { plugins: ["jsx"] } })!;
   let program!: NodePath<types.Program>;

@@ -91,15 +91,6 @@ function createGesture({
  * Drag with inertia, pinch, and a double tap that returns to `framedOrbit`. A drag that starts
  * vertically is left to the enclosing scroll view.
  */
-export function useGlobeGesture({
-  orbit,
-  framedOrbit,
-  layout,
-  maxZoom,
-  isEnabled,
-}: GestureOptions): ComposedGesture {
-  return useMemo(
-    () => createGesture({ orbit, framedOrbit, layout, maxZoom, isEnabled }),
-    [framedOrbit, isEnabled, layout, maxZoom, orbit],
-  );
+export function useGlobeGesture(options: GestureOptions): ComposedGesture {
+  return useMemo(() => createGesture(options), [options]);
 }

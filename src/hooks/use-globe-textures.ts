@@ -56,9 +56,9 @@ export function useGlobeLandMask(orbit: AnimatedOrbit): SharedValue<LandMask | n
   useAnimatedReaction(
     () => {
       if (orbit.zoom.get() < LAND_MASK_MIN_ZOOM) return null;
-      return [orbit.lat.get(), orbit.lon.get()]
-        .map((degrees) => Math.round(degrees / LAND_MASK_GRID_DEG))
-        .join();
+      const row = Math.round(orbit.lat.get() / LAND_MASK_GRID_DEG);
+      const column = Math.round(orbit.lon.get() / LAND_MASK_GRID_DEG);
+      return `${row},${column}`;
     },
     (current, previous) => {
       if (current !== null && current !== previous) scheduleOnRN(setCell, current);

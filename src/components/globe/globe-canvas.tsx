@@ -3,11 +3,13 @@ import { useEffect, useMemo, type ReactNode } from "react";
 import { PixelRatio, StyleSheet } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, {
+  useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { getOrbitLayout } from "@/core/geo/camera-orbit";
 import { useIsGlobeActive } from "@/hooks/use-globe-activity";
@@ -38,6 +40,8 @@ export interface GlobeContent {
   isInteractive?: boolean;
   /** The height in points that a header covers. */
   insetTop?: number;
+  /** Called when the globe has faded in with all its routes. */
+  onReady?: () => void;
 }
 
 interface GlobeCanvasProps extends GlobeContent {
@@ -63,6 +67,7 @@ export function GlobeCanvas({
   framing,
   isInteractive = false,
   insetTop = 0,
+  onReady,
 }: GlobeCanvasProps): ReactNode {
   const isActive = useIsGlobeActive();
   const labelFont = useFont(FONT_FILES["GeistMono-Medium"], LABEL_FONT_SIZE);
@@ -115,6 +120,14 @@ export function GlobeCanvas({
     opacity.set(withTiming(1, { duration: FADE_IN_MS }));
   }, [isActive, latestScene, opacity, scene]);
 
+  const hasRouteLines = geometry.lines !== null;
+  useAnimatedReaction(
+    () => opacity.get() === 1 && (hasRouteLines || routeTexture.get() !== null),
+    (isReady, wasReady) => {
+      if (isReady && !wasReady && onReady) scheduleOnRN(onReady);
+    },
+  );
+
   // Runs on the UI thread, and only when one of these shared values changes.
   const picture = useDerivedValue(() => {
     const recorder = Skia.PictureRecorder();
@@ -122,7 +135,9 @@ export function GlobeCanvas({
     const currentScene = scene.get();
     const textures = { landMask: landMask.get(), routeTexture: routeTexture.get()?.shader ?? null };
     if (currentScene) drawGlobeScene(canvas, currentScene, readOrbit(orbit), textures);
-    return recorder.finishRecordingAsPicture();
+    const recording = recorder.finishRecordingAsPicture();
+    recorder.dispose();
+    return recording;
   });
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   // New children make the canvas draw again.

@@ -81,3 +81,17 @@ test("a drag to the right turns the view west, and it then comes to rest", async
   expect(getLastOrbit().lon).toBeLessThan(10);
   expect(await countFrames(1000)).toBe(0);
 });
+
+test("it stops turning at the first route", async () => {
+  const setProps = await renderGlobe({});
+  setProps({ routes: [createRoute(80, 120)] });
+  await advanceTime(2000);
+  expect(getLastOrbit().lon).toBeCloseTo(100, 0);
+  expect(await countFrames(1000)).toBe(0);
+});
+
+test("it reports once that it has faded in", async () => {
+  const onReady = jest.fn();
+  await renderGlobe({ routes: [createRoute(0, 40)], onReady });
+  expect(onReady).toHaveBeenCalledTimes(1);
+});

@@ -162,9 +162,9 @@ half4 main(float2 point) {
   // Lights are above the middle level, and clouds below it.
   float overlay = lightsCloudsImage.eval(warpedUv).r * 2.0 - 1.004;
   // Close up, where their texels would show, clouds thin out.
-  float closeness = saturate(1.0 - footprint * 5500.0);
+  float closeness = saturate(1.0 - footprint * 4500.0);
   float density = detail.y * 0.5 + 1.3 - 0.5 * closeness;
-  float cloud = saturate(-overlay * density - 0.035 - 0.12 * closeness) * 0.9;
+  float cloud = saturate(-overlay * density - 0.035 - 0.36 * closeness * closeness) * 0.9;
   albedo = mix(albedo, float3(0.95, 0.96, 0.98) * (1.0 + detail.x * 0.12), cloud);
 
   float daylight = smoothstep(-0.12, 0.2, sunSine);
