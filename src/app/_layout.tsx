@@ -8,6 +8,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { enableFreeze } from "react-native-screens";
 
 import { FollowingController } from "@/components/following/following-controller";
+import { renderScreenLayout } from "@/components/navigation/screen-layout";
 import { RecordingBanner } from "@/components/recording/recording-banner";
 import { RecordingController } from "@/components/recording/recording-controller";
 import { useLaunch } from "@/hooks/use-launch";
@@ -30,7 +31,7 @@ export default function RootLayout(): ReactNode {
       <StatusBar style="light" />
       {/* Measures the space above the banner, which takes over the bottom inset while it shows. */}
       <SafeAreaProvider>
-        <Stack screenOptions={STACK_OPTIONS}>
+        <Stack screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
           <Stack.Screen name="index" options={{ headerShown: false, title: t`Flights` }} />
           <Stack.Screen name="search" options={{ headerShown: false, animation: "fade" }} />
           <Stack.Screen name="add" options={{ presentation: "modal", headerShown: false }} />

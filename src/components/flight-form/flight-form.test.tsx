@@ -1,4 +1,4 @@
-import { toast } from "burnt";
+import { alert } from "burnt";
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { TextInput } from "react-native";
 
@@ -92,7 +92,7 @@ test("keeps the input and shows the failure when saving fails", async () => {
   failWrites(services.database, "INSERT", "flights");
   await pressButton("Save");
   await waitFor(() =>
-    expect(toast).toHaveBeenCalledWith(expect.objectContaining({ preset: "error" })),
+    expect(alert).toHaveBeenCalledWith(expect.objectContaining({ preset: "error" })),
   );
   expect(screen.getByRole("button", { name: "Departs, 10:55" })).toBeOnTheScreen();
 });

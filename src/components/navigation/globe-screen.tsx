@@ -46,7 +46,10 @@ export function GlobeScreen({
 
   return (
     <View className="flex-1">
-      <Stack.Screen options={{ ...TRANSPARENT_HEADER_OPTIONS, title }} />
+      {/* From iOS 26 a back swipe starts anywhere, and would compete with dragging the globe. */}
+      <Stack.Screen
+        options={{ ...TRANSPARENT_HEADER_OPTIONS, title, fullScreenGestureEnabled: false }}
+      />
       <Animated.ScrollView
         onScroll={handleScroll}
         scrollEventThrottle={16}

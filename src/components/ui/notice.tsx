@@ -3,6 +3,7 @@ import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useVoiceOverAnnouncement } from "@/hooks/use-voice-over-announcement";
 import { cn } from "@/utils/cn";
 
 import { Card } from "./card";
@@ -20,6 +21,7 @@ interface NoticeProps {
 
 /** An inline explanation or failure. */
 export function Notice({ message, title, isError, icon, children }: NoticeProps): ReactNode {
+  useVoiceOverAnnouncement(isError ? (title ?? message) : undefined);
   return (
     <Card
       role={isError ? "alert" : undefined}

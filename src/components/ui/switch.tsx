@@ -13,7 +13,8 @@ interface SwitchProps {
 export function Switch({ label, value, onChange, isDisabled }: SwitchProps): ReactNode {
   return (
     <NativeSwitch
-      aria-label={label}
+      // The native Switch ignores aria-label.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       disabled={isDisabled}
