@@ -7,7 +7,7 @@ import {
   type AircraftResources,
 } from "@/render/aircraft/aircraft-resources";
 import { createLandMasks, disposeLandMasks, type LandMask } from "@/render/globe/land-mask";
-import { loadEarth, type Earth } from "@/render/globe/load-earth";
+import { loadEarth, type Earth, type EarthQuality } from "@/render/globe/load-earth";
 import type { RouteLine } from "@/render/globe/route-line";
 
 import { createAircraftIcon } from "./aircraft-icon";
@@ -40,8 +40,9 @@ export interface FilmResources {
 export async function createFilmResources(
   timeline: FilmTimeline,
   photoCards: Map<string, Sprite>,
+  earthQuality: EarthQuality,
 ): Promise<FilmResources> {
-  const [earth, fonts] = await Promise.all([loadEarth("full"), loadFilmFonts()]);
+  const [earth, fonts] = await Promise.all([loadEarth(earthQuality), loadFilmFonts()]);
   const airports = timeline.legs.flatMap(({ flight }) => [
     flight.departureAirport,
     flight.arrivalAirport,

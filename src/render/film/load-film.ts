@@ -1,6 +1,7 @@
 import { buildFilmTimeline } from "@/core/films/timeline/build-film-timeline";
 import type { FilmFlight, FilmOptions } from "@/core/films/timeline/film-input";
 import type { FilmTimeline } from "@/core/films/timeline/film-timeline";
+import type { EarthQuality } from "@/render/globe/load-earth";
 
 import { createFilmResources, disposeFilmResources, type FilmResources } from "./film-resources";
 import { createPhotoCard } from "./photo-cards";
@@ -21,6 +22,7 @@ export async function loadFilm(
   flights: readonly FilmFlight[],
   options: FilmOptions,
   readPhoto: PhotoReader,
+  earthQuality: EarthQuality = "full",
 ): Promise<LoadedFilm> {
   const photoCards = new Map<string, Sprite>();
   const skippedPhotoIds: string[] = [];
@@ -45,6 +47,6 @@ export async function loadFilm(
   }
 
   const timeline = await buildReadableTimeline();
-  const resources = await createFilmResources(timeline, photoCards);
+  const resources = await createFilmResources(timeline, photoCards, earthQuality);
   return { timeline, resources, skippedPhotoIds, dispose: () => disposeFilmResources(resources) };
 }
