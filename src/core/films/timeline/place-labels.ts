@@ -1,5 +1,6 @@
 import { projectPosition, type ScreenPoint } from "@/core/geo/camera";
 
+import { FILM_WIDTH_PX } from "./film-input";
 import { doBoxesOverlap, SAFE_AREA, toPointBox, type Box } from "./film-layout";
 import type { FilmScene } from "./film-scene";
 import {
@@ -72,10 +73,10 @@ function listOptions(motion: FilmMotion, request: LabelRequest, scene: FilmScene
   return request.kind === "sea" ? clear : [...clear, ...covering];
 }
 
-/** A sea's name must lie on its anchor, which is in the water. Any other label must not hide its dot. */
+/** A sea's name has no leader, so its anchor must be in frame. Any other label must not hide its dot. */
 function isMisplaced({ kind }: LabelRequest, box: Box, point: ScreenPoint): boolean {
   if (kind !== "sea") return doBoxesOverlap(box, toPointBox(point), 10);
-  return box.top < MIN_SEA_LABEL_TOP || !doBoxesOverlap(box, toPointBox(point), -24);
+  return box.top < MIN_SEA_LABEL_TOP || point.x < 0 || point.x > FILM_WIDTH_PX;
 }
 
 function findLongestRun(
