@@ -23,7 +23,8 @@ export function useLoadedFilm(
   useEffect(() => {
     let isCurrent = true;
     const options = { lengthSec, units, includesPhotos };
-    loadFilm(flights, options, (photoId) => readPhotoBytes(services, photoId)).then(
+    // The UI thread draws the preview, and would stall while it decoded the full imagery.
+    loadFilm(flights, options, (photoId) => readPhotoBytes(services, photoId), "standard").then(
       (film) => (isCurrent ? setLoad({ film, hasFailed: false }) : film.dispose()),
       () => isCurrent && setLoad({ film: null, hasFailed: true }),
     );

@@ -20,7 +20,7 @@ async function openComposer({ photoCount = 0, hasMissingPhoto = false } = {}) {
   if (hasMissingPhoto) services.fileStore.remove(`photos/${photoIds[0]}.jpg`);
   const render = jest.spyOn(services.filmRenderer, "render");
   await renderApp(services, `/films/new?flightIds=${flightId}`);
-  await screen.findByRole("slider");
+  await screen.findByRole("adjustable");
   return { services, flightId, render };
 }
 

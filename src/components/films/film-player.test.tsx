@@ -19,7 +19,7 @@ async function openPlayer() {
   const filmId = addStoredFilm(services, [flightId]);
   await renderApp(services, `/flights/${flightId}`);
   await pressButton("Play film, 15 seconds");
-  await screen.findByRole("slider");
+  await screen.findByRole("adjustable");
   const player = jest.mocked(useVideoPlayer).mock.results.at(-1)?.value;
   return { services, flightId, filmId, player };
 }
@@ -48,7 +48,7 @@ test("loops the film without taking over the audio", async () => {
 test("a screen reader can step through the film", async () => {
   const { player } = await openPlayer();
   const nativeEvent = { actionName: "increment" };
-  fireEvent(screen.getByRole("slider"), "accessibilityAction", { nativeEvent });
+  fireEvent(screen.getByRole("adjustable"), "accessibilityAction", { nativeEvent });
   expect(player.currentTime).toBe(1);
 });
 

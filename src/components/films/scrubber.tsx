@@ -64,7 +64,8 @@ export function Scrubber({ playback }: { playback: Playback }): ReactNode {
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives role="slider" no adjustable trait, so VoiceOver could not move it.
+      accessibilityRole="adjustable"
       aria-label={t`Position in the film`}
       aria-valuetext={t`${currentTime} of ${totalTime}`}
       accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}

@@ -28,7 +28,7 @@ function moveLeg(label: RegExp, actionName: string) {
 
 async function expectComposerFor(flightIds: string[]) {
   await pressButton("Continue");
-  await screen.findByRole("slider");
+  await screen.findByRole("adjustable");
   expect(screen).toHaveSearchParams({ flightIds: flightIds.join(",") });
 }
 

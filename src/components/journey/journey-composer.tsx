@@ -81,7 +81,11 @@ export function JourneyComposer({ preselectedIds }: { preselectedIds: string[] }
     <Stack.Screen
       options={{
         title: t`Journey`,
-        headerRight: () => legs.length > 0 && <HeaderButton label={t`Clear`} onPress={clearLegs} />,
+        // A full-screen back swipe would compete with dragging the globe.
+        fullScreenGestureEnabled: false,
+        // Not `false`, for which the native header mounts an empty item.
+        headerRight: () =>
+          legs.length > 0 ? <HeaderButton label={t`Clear`} onPress={clearLegs} /> : null,
       }}
     />
   );
