@@ -7,9 +7,17 @@ const LARGE_FILM_BYTES = 200e6;
 
 function scrollToHeading(app: AppPage, name: string): Promise<void> {
   return app.page.getByRole("heading", { name }).evaluate((heading) => {
-    heading.style.scrollMarginTop = "80px";
+    heading.style.scrollMarginTop = "128px";
     heading.scrollIntoView();
   });
+}
+
+function waitForGlobe(app: AppPage): Promise<void> {
+  return app.page
+    .getByRole("img", { name: /^Globe showing \d/ })
+    .last()
+    .locator("canvas")
+    .waitFor();
 }
 
 export const importLog: Scenario = async (app, capture) => {
@@ -34,6 +42,7 @@ export const statistics: Scenario = async (app, capture) => {
   await app.navigate("/statistics");
   await capture("statistics-empty");
   await app.runAction("importSampleLog");
+  await waitForGlobe(app);
   await capture("statistics", { isMain: true });
   await scrollToHeading(app, "Flights by year");
   await capture("statistics-chart", { isMain: true });
@@ -55,6 +64,7 @@ export const sparseStatistics: Scenario = async (app, capture) => {
   await app.addFlight({ route: "MUC-LIS", flightNumber: "TP555" });
   await app.addFlight({ route: "FRA-OSL", departure: "2025-08-02T10:00" });
   await app.navigate("/statistics");
+  await waitForGlobe(app);
   await capture("statistics-regional");
   await scrollToHeading(app, "Flights by year");
   await capture("statistics-many-years");

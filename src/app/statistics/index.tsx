@@ -29,7 +29,7 @@ export default function StatisticsRoute(): ReactNode {
   return (
     <GlobeScreen
       title={year ?? t`All time`}
-      globeFraction={0.44}
+      globeFraction={0.48}
       renderGlobe={(insetTop) => (
         <StatisticsGlobe
           statistics={statistics}

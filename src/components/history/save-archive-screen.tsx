@@ -76,7 +76,7 @@ export function SaveArchiveScreen(): ReactNode {
           <RowGroup>
             <Row
               label={t`Include films`}
-              detail={t`Adds ${filmsSize}. You can always make them again.`}
+              detail={t`Adds ${filmsSize} to the file`}
               trailing={
                 <Switch
                   label={t`Include films`}

@@ -21,6 +21,7 @@ export function PictureSharing({ statistics }: { statistics: Statistics }): Reac
   const { bottom } = useSafeAreaInsets();
   const picture = useRef<View>(null);
   const [scale, setScale] = useState(0);
+  const [isReady, setIsReady] = useState(false);
   const share = useAction(async () => {
     const uri = await services.captureView(picture, OUTPUT_SIZE);
     await shareStatisticsPicture(services, uri, statistics.year);
@@ -39,14 +40,18 @@ export function PictureSharing({ statistics }: { statistics: Statistics }): Reac
       >
         {scale > 0 && (
           <Card className="absolute" style={{ transform: [{ scale }] }}>
-            <StatisticsPicture ref={picture} statistics={statistics} />
+            <StatisticsPicture
+              ref={picture}
+              statistics={statistics}
+              onReady={() => setIsReady(true)}
+            />
           </Card>
         )}
       </View>
       <Button
         label={t`Share picture`}
         icon={IconShare2}
-        isLoading={share.isPending}
+        isLoading={!isReady || share.isPending}
         onPress={share.run}
       />
     </View>

@@ -12,7 +12,7 @@ const MAX_REGIONAL_ROUTE_COUNT = 32;
 
 interface StatisticsGlobeProps extends Pick<
   ComponentProps<typeof GlobeView>,
-  "insetTop" | "isInteractive" | "className"
+  "insetTop" | "isInteractive" | "className" | "onReady"
 > {
   statistics: Statistics;
 }

@@ -60,17 +60,24 @@ interface StatisticsPictureProps {
   /** Has at least one flight. */
   statistics: Statistics;
   ref: Ref<View>;
+  /** Called when the globe is fully drawn. */
+  onReady: () => void;
 }
 
 /** The 9:16 picture that the user shares. */
-export function StatisticsPicture({ statistics, ref }: StatisticsPictureProps): ReactNode {
+export function StatisticsPicture({ statistics, ref, onReady }: StatisticsPictureProps): ReactNode {
   const { t } = useLingui();
   const units = useUnits();
   const { year, distanceKm, earthCircuitCount } = statistics;
   return (
     // Android can capture only a view that it has not optimised away.
     <View ref={ref} collapsable={false} className="bg-background" style={PICTURE_SIZE}>
-      <StatisticsGlobe statistics={statistics} insetTop={116} className="h-[424px]" />
+      <StatisticsGlobe
+        statistics={statistics}
+        insetTop={116}
+        onReady={onReady}
+        className="h-[424px]"
+      />
       <View className="absolute inset-x-0 top-11 items-center">
         <PictureText variant="display" className="text-[30px] leading-[38px]">
           {year === null ? t`My life in the air` : t`My ${year} in the air`}
