@@ -29,6 +29,10 @@ export async function runServer(
 
   await Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);
   logger.info("Shutting down");
+  // close() keeps serving a keep-alive connection for as long as a proxy sends requests on it.
+  server.prependListener("request", (_request, response) => {
+    response.setHeader("Connection", "close");
+  });
   await Promise.allSettled([once(server.close(), "close"), jobs.stop()]);
   await Promise.allSettled([pushSender?.close(), database.$client.end()]);
 }

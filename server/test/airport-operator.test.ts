@@ -2,7 +2,9 @@ import { expect } from "vitest";
 
 import type { HttpMock } from "../dev/mocks/http-mock.ts";
 import { createProviderRow } from "../dev/mocks/provider-rows.ts";
+import { createFollowUpdater } from "../src/core/follow/update-cycle.ts";
 import { test } from "./support/fixtures.ts";
+import { postStartToken } from "./support/follow-fixtures.ts";
 
 const DY600_URL = "/lookup?flight=DY600&date=2025-03-02";
 const DY600_ROW = createProviderRow({
@@ -128,6 +130,47 @@ test.for(["provider", "operator"] as const)(
     expect((await api.get(DY600_URL)).status).toBe(502);
   },
 );
+
+test.for([
+  [401, 502],
+  [204, 404],
+] as const)(
+  "after HTTP %i from the provider, the path of a domestic leg is a %i",
+  async ([providerStatus, expectedStatus], { api, mocks, clock }) => {
+    clock.set("2025-03-02T12:00Z");
+    mocks.provider.respond = () => ({ status: providerStatus });
+    serveBoards(mocks.operator, DY600_BOARDS);
+
+    expect((await api.get("/path/DY600_2025-03-02_OSL")).status).toBe(expectedStatus);
+  },
+);
+
+test("an onward international leg is a 502 while only the boards answer", async ({
+  api,
+  mocks,
+}) => {
+  mocks.provider.respond = () => ({ status: 401 });
+  serveBoards(mocks.operator, DY600_BOARDS);
+
+  expect((await postStartToken(api, { lookupId: "DY600_2025-03-02_BGO" })).status).toBe(502);
+});
+
+test("a followed leg keeps its aircraft while only the boards answer", async ({
+  api,
+  mocks,
+  clock,
+  dependencies,
+}) => {
+  mocks.provider.respond = () => ({ body: [DY600_ROW] });
+  serveBoards(mocks.operator, DY600_BOARDS);
+  await postStartToken(api, { lookupId: "DY600_2025-03-02_OSL" }).expect(200);
+  mocks.provider.respond = () => ({ status: 401 });
+  clock.set("2025-03-02T06:40Z");
+
+  await createFollowUpdater(dependencies)();
+
+  expect(mocks.liveApi.requests.map(({ url }) => url.pathname)).toEqual(["/v2/hex/3c4b21"]);
+});
 
 test("fetches a board once for different flights", async ({ api, mocks }) => {
   await api.get(DY600_URL).expect(200);

@@ -102,6 +102,20 @@ test("no second activity starts when the app reports its own", async ({
   expect(apns.pushes).toEqual([]);
 });
 
+test("a follow that moves to another leg starts a new activity", async ({
+  api,
+  apns,
+  runCycleAt,
+}) => {
+  await postStartToken(api);
+  await postUpdateToken(api);
+  await postStartToken(api, { lookupId: "LH400_2025-03-03_FRA" });
+
+  await runCycleAt("2025-03-03T09:25Z");
+
+  expect(listEvents(apns.pushes)).toEqual(["start 09:25"]);
+});
+
 test("a two-hour delay moves the times and the end", async ({
   api,
   apns,

@@ -114,6 +114,12 @@ test("an aircraft on the ground at its destination has landed", async ({ pollSta
   });
 });
 
+test("an aircraft that reports an altitude while it taxis has landed", async ({ pollStatus }) => {
+  const aircraft = { ...AIRCRAFT_AT_JFK, alt_baro: 25, gs: 14 };
+
+  expect((await pollStatus("2025-03-02T18:20Z", [aircraft])).phase).toBe("landed");
+});
+
 test("a flight diverted to an unknown airport stays at its last position", async ({
   pollStatus,
   mocks,

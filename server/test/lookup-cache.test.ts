@@ -25,6 +25,7 @@ test.for([
   ["an empty result", { status: 204 }, 2 * MINUTE_MS],
   ["a landed leg", LANDED_RESPONSE, 6 * DAY_MS],
 ] as const)("caches %s until it expires", async ([, response, ttlMs], { api, mocks, clock }) => {
+  clock.set("2025-03-20T12:00Z");
   mocks.provider.respond = () => response;
   await api.get(LOOKUP_URL).expect(200);
 
@@ -35,6 +36,27 @@ test.for([
   clock.nowMs += 1;
   await api.get(LOOKUP_URL).expect(200);
   expect(mocks.provider.requests).toHaveLength(2);
+});
+
+test("a leg that the provider completes after an earlier one has landed is listed", async ({
+  api,
+  mocks,
+  clock,
+}) => {
+  const onwardRow = createProviderRow({
+    status: "Departed",
+    departure: { code: "JFK", scheduled: "2025-03-02 20:00" },
+    arrival: { code: "MIA", scheduled: "2025-03-02 23:00" },
+  });
+  const incompleteRow = { ...onwardRow, arrival: { airport: { name: "Unknown" } } };
+  mocks.provider.respond = () => ({ body: [...LANDED_RESPONSE.body, incompleteRow] });
+  clock.set("2025-03-02T20:10Z");
+  await api.get(LOOKUP_URL).expect(200);
+  mocks.provider.respond = () => ({ body: [...LANDED_RESPONSE.body, onwardRow] });
+
+  clock.set("2025-03-02T23:10Z");
+
+  expect((await api.get(LOOKUP_URL)).body.legs).toHaveLength(2);
 });
 
 test("another instance reads the same cache", async ({ api, mocks, dependencies }) => {
@@ -51,6 +73,7 @@ test("the purge deletes provider data before it is 7 days old", async ({
   clock,
   dependencies,
 }) => {
+  clock.set("2025-03-20T12:00Z");
   mocks.provider.respond = () => LANDED_RESPONSE;
   await api.get(LOOKUP_URL).expect(200);
   clock.nowMs += 6.5 * DAY_MS;

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
+import { Agent } from "node:http";
 import { text } from "node:stream/consumers";
 import { setTimeout as sleep } from "node:timers/promises";
 
@@ -57,6 +58,19 @@ test("SIGTERM lets a pending request finish and exits with 0", async ({ database
   await sleep(1000);
 
   expect(await Promise.all([slowResponse, stop()])).toEqual([504, 0]);
+});
+
+test("SIGTERM closes a keep-alive connection that stays in use", async ({ databaseUrl }) => {
+  const { api, stop } = await startServer(databaseUrl);
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  onTestFinished(() => agent.destroy());
+  const slowResponse = api.get("/lookup?flight=BA117&date=2025-03-02").agent(agent).then();
+  await sleep(1000);
+
+  void stop();
+  await slowResponse;
+
+  expect((await api.get("/health").agent(agent)).headers.connection).toBe("close");
 });
 
 test("without a reachable database the dev entry says what to set", async ({ databaseUrl }) => {

@@ -15,6 +15,8 @@ export type ReportedLeg = Omit<TrackedLeg, "lookupId" | "date" | "scheduledArriv
 export interface LookupResult {
   legs: TrackedLeg[];
   attributions: Attribution[];
+  /** The legs are then the airport operator's: domestic ones only, and without an aircraft. */
+  hasProviderFailed: boolean;
 }
 
 /** One row of an airport's departure or arrival board. */

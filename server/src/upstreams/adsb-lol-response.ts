@@ -9,7 +9,6 @@ import { latitudeSchema, longitudeSchema } from "../schemas/common.ts";
 
 const METERS_PER_FOOT = 0.3048;
 const NEW_LEG_FLAG = 2;
-/** Some transponders report an altitude while they taxi. */
 const MAX_TAXI_SPEED_KNOTS = 40;
 const MAX_TIME_MS = Date.parse("2200-01-01");
 const MAX_POSITION_AGE_SEC = 86_400;
@@ -47,10 +46,16 @@ const liveResponseSchema = z.object({
       lat: latitudeSchema.optional(),
       lon: longitudeSchema.optional(),
       alt_baro: altitudeSchema,
+      gs: z.number().nullish(),
       seen_pos: z.number().min(0).max(MAX_POSITION_AGE_SEC).optional(),
     }),
   ),
 });
+
+/** Some transponders report an altitude while they taxi. */
+function isOnGround(altitude: z.infer<typeof altitudeSchema>, speedKnots?: number | null): boolean {
+  return altitude === "ground" || (speedKnots ?? Infinity) < MAX_TAXI_SPEED_KNOTS;
+}
 
 /** Trace files are gzip, but fetch has already decompressed those sent with Content-Encoding. */
 export async function parseTraceFile(bytes: Buffer): Promise<TracePoint[]> {
@@ -63,8 +68,7 @@ export async function parseTraceFile(bytes: Buffer): Promise<TracePoint[]> {
     lat,
     lon,
     altM: typeof altitudeFeet === "number" ? Math.round(altitudeFeet * METERS_PER_FOOT) : null,
-    isOnGround:
-      altitudeFeet === "ground" || (speedKnots !== null && speedKnots < MAX_TAXI_SPEED_KNOTS),
+    isOnGround: isOnGround(altitudeFeet, speedKnots),
     hasNewLegFlag: (flags & NEW_LEG_FLAG) !== 0,
     callsign: details?.flight || null,
   }));
@@ -72,11 +76,13 @@ export async function parseTraceFile(bytes: Buffer): Promise<TracePoint[]> {
 
 export function parseLivePositions(bytes: Buffer): [string, LivePosition][] {
   const { now, ac } = liveResponseSchema.parse(JSON.parse(bytes.toString()));
-  return ac.flatMap(({ hex, flight, lat, lon, alt_baro, seen_pos }): [string, LivePosition][] => {
-    if (lat === undefined || lon === undefined || seen_pos === undefined) return [];
-    const timeMs = Math.round(now - seen_pos * SECOND_MS);
-    return [
-      [hex, { lat, lon, timeMs, isOnGround: alt_baro === "ground", callsign: flight || null }],
-    ];
-  });
+  return ac.flatMap(
+    ({ hex, flight, lat, lon, alt_baro, gs, seen_pos }): [string, LivePosition][] => {
+      if (lat === undefined || lon === undefined || seen_pos === undefined) return [];
+      const timeMs = Math.round(now - seen_pos * SECOND_MS);
+      return [
+        [hex, { lat, lon, timeMs, isOnGround: isOnGround(alt_baro, gs), callsign: flight || null }],
+      ];
+    },
+  );
 }

@@ -15,24 +15,37 @@ import { getFlightStatus, hasFlightEnded } from "./flight-status.ts";
 
 export const MAX_FOLLOWS_PER_INSTALL = 20;
 
+const NO_BACKOFF = { failureCount: 0, retryAt: null } satisfies FollowChanges;
+const NO_ACTIVITY = {
+  ...NO_BACKOFF,
+  updateToken: null,
+  activityStartedAt: null,
+  pushedProps: null,
+  pushedAt: null,
+} satisfies FollowChanges;
+
 function getTokenChanges(
   { tokenType, pushToken }: FollowRequest,
   existingFollow: Follow | undefined,
   now: Date,
 ): FollowChanges {
-  const clearedBackoff = { failureCount: 0, retryAt: null };
   if (tokenType === "start") {
     if (existingFollow?.startToken === pushToken) return {};
-    return { ...clearedBackoff, startToken: pushToken };
+    return { ...NO_BACKOFF, startToken: pushToken };
   }
   if (existingFollow?.activityStartedAt && existingFollow.updateToken === pushToken) return {};
-  return {
-    ...clearedBackoff,
-    updateToken: pushToken,
-    activityStartedAt: now,
-    pushedProps: null,
-    pushedAt: null,
-  };
+  return { ...NO_ACTIVITY, updateToken: pushToken, activityStartedAt: now };
+}
+
+/** The activity of a follow's previous leg must not prevent the start of the new leg's. */
+function getFollowChanges(
+  request: FollowRequest,
+  existingFollow: Follow | undefined,
+  now: Date,
+): FollowChanges {
+  return existingFollow?.lookupId === request.lookupId
+    ? getTokenChanges(request, existingFollow, now)
+    : { ...NO_ACTIVITY, ...getTokenChanges(request, undefined, now) };
 }
 
 /** A leg that is already followed needs no upstream, so a new token is saved during an outage. */
@@ -72,7 +85,7 @@ export async function saveFollow(
     key: { installId, flightId },
     followedLeg,
     maxFollowCount: MAX_FOLLOWS_PER_INSTALL,
-    getChanges: (existingFollow) => getTokenChanges(request, existingFollow, now),
+    getChanges: (existingFollow) => getFollowChanges(request, existingFollow, now),
   });
   if (!isSaved) {
     const message = `An install can follow at most ${MAX_FOLLOWS_PER_INSTALL} flights`;

@@ -51,7 +51,9 @@ export async function refreshSchedules(
     const refreshedAt = new Date(nowMs);
     try {
       const { leg } = await legFinder.getLeg(followedLeg.lookupId);
-      return { ...followedLeg, leg, refreshedAt };
+      // The airport operator's legs, and some of the provider's, identify no aircraft.
+      const { aircraftHex, callsign } = leg.aircraftHex ? leg : followedLeg.leg;
+      return { ...followedLeg, leg: { ...leg, aircraftHex, callsign }, refreshedAt };
     } catch (error) {
       logger.warn({ err: error }, "Could not refresh a followed leg");
       return { ...followedLeg, refreshedAt };

@@ -8,7 +8,7 @@ import { assembleLegs } from "./assemble-legs.ts";
 import { fetchDomesticLegs, isDateCovered, refineLeg } from "./operator-legs.ts";
 
 export interface FetchedLookup extends LookupResult {
-  /** True when a source failed, so that a later call may know more. */
+  /** True when a source failed or the provider has no leg, so that a later call may know more. */
   isPartial: boolean;
 }
 
@@ -43,6 +43,7 @@ async function refineLookup(
   return {
     legs: assembleLegs(query, refinedReports),
     attributions: [flightProvider.attribution, ...(isRefined ? [airportOperator.attribution] : [])],
+    hasProviderFailed: false,
     isPartial,
   };
 }
@@ -56,7 +57,7 @@ async function fetchDomesticLookup(
     ? assembleLegs(query, await fetchDomesticLegs(airportOperator, query))
     : [];
   const attributions = legs.length > 0 ? [airportOperator.attribution] : [];
-  return { legs, attributions, isPartial: true };
+  return { legs, attributions, hasProviderFailed: false, isPartial: true };
 }
 
 /** Asks the provider, then the airport operator. Returns no legs only when no source failed. */
@@ -73,7 +74,7 @@ export async function fetchLookup(
     const domesticLookup = await fetchDomesticLookup(dependencies, query);
     if (domesticLookup.legs.length === 0) throw error;
     dependencies.logger.warn({ err: error }, "Provider failed; using the airport operator's legs");
-    return domesticLookup;
+    return { ...domesticLookup, hasProviderFailed: true };
   }
   const lookup = await refineLookup(dependencies, query, reports);
   return lookup.legs.length > 0 ? lookup : fetchDomesticLookup(dependencies, query);

@@ -1,14 +1,13 @@
 import { prepareCachedLookupSelect, upsertCachedLookup } from "../../db/queries/cache.ts";
 import type { Dependencies } from "../../dependencies.ts";
-import type { Attribution } from "../../schemas/common.ts";
 import type { Leg } from "../../schemas/lookup.ts";
 import { createCoalescer } from "../coalesce.ts";
 import { ApiError } from "../errors.ts";
-import { hasReportedLanding } from "../leg-times.ts";
+import { getExpectedArrivalMs, hasReportedLanding } from "../leg-times.ts";
 import { type FlightQuery, parseLookupId } from "../lookup-id.ts";
 import { DAY_MS, MINUTE_MS } from "../time.ts";
 import type { LookupResult, TrackedLeg } from "../types.ts";
-import { fetchLookup } from "./fetch-lookup.ts";
+import { type FetchedLookup, fetchLookup } from "./fetch-lookup.ts";
 
 /** Leaves the hourly purge a day of margin under the provider's 7-day limit on caching. */
 export const LANDED_CACHE_TTL_MS = 6 * DAY_MS;
@@ -16,12 +15,22 @@ const UNFINISHED_CACHE_TTL_MS = 2 * MINUTE_MS;
 
 export interface LegFinder {
   findLegs(query: FlightQuery): Promise<LookupResult>;
-  /** Rejects with `leg_not_found` when no source lists the leg. */
-  getLeg(lookupId: string): Promise<{ leg: TrackedLeg; attributions: Attribution[] }>;
+  /** Rejects with `leg_not_found` when the provider has answered and no source lists the leg. */
+  getLeg(lookupId: string): Promise<LookupResult & { leg: TrackedLeg }>;
 }
 
 export function toPublicLeg({ aircraftHex: _hex, callsign: _callsign, ...leg }: TrackedLeg): Leg {
   return leg;
+}
+
+/**
+ * The provider still adds onward legs, gate times and aircraft after a landing, so a result is
+ * cached for no longer than its last leg has been on the ground.
+ */
+function getCacheTtlMs({ legs, isPartial }: FetchedLookup, nowMs: number): number {
+  if (isPartial || !legs.every(hasReportedLanding)) return UNFINISHED_CACHE_TTL_MS;
+  const timeSinceArrivalMs = nowMs - Math.max(...legs.map(getExpectedArrivalMs));
+  return Math.min(Math.max(timeSinceArrivalMs, UNFINISHED_CACHE_TTL_MS), LANDED_CACHE_TTL_MS);
 }
 
 /** The finder stops calling the provider once the day's calls, by anyone, reach `dailyCallLimit`. */
@@ -34,10 +43,9 @@ export function createLegFinder(dependencies: Dependencies, dailyCallLimit: numb
     const cachedResult = await selectCachedLookup(query, new Date(getNow()));
     if (cachedResult) return cachedResult;
 
-    const { isPartial, ...result } = await fetchLookup(dependencies, query, dailyCallLimit);
-    const isFinal = !isPartial && result.legs.every(hasReportedLanding);
-    const ttlMs = isFinal ? LANDED_CACHE_TTL_MS : UNFINISHED_CACHE_TTL_MS;
-    await upsertCachedLookup(database, { ...query, result, expiresAt: new Date(getNow() + ttlMs) });
+    const result = await fetchLookup(dependencies, query, dailyCallLimit);
+    const expiresAt = new Date(getNow() + getCacheTtlMs(result, getNow()));
+    await upsertCachedLookup(database, { ...query, result, expiresAt });
     return result;
   }
 
@@ -51,8 +59,10 @@ export function createLegFinder(dependencies: Dependencies, dailyCallLimit: numb
       const query = parseLookupId(lookupId);
       const result = query && (await findLegs(query));
       const leg = result?.legs.find((candidate) => candidate.lookupId === lookupId);
-      if (!result || !leg) throw new ApiError("leg_not_found", `No leg has lookupId ${lookupId}`);
-      return { leg, attributions: result.attributions };
+      if (result && leg) return { ...result, leg };
+      throw result?.hasProviderFailed
+        ? new ApiError("upstream_failed", "The flight data provider is needed to find the leg")
+        : new ApiError("leg_not_found", `No leg has lookupId ${lookupId}`);
     },
   };
 }

@@ -34,7 +34,7 @@ export function createPathFinder(
 
   return {
     async getPath(lookupId) {
-      const { leg, attributions } = await legFinder.getLeg(lookupId);
+      const { leg, attributions, hasProviderFailed } = await legFinder.getLeg(lookupId);
       if (leg.status === "cancelled") {
         throw new ApiError("path_not_found", `${lookupId} was cancelled`);
       }
@@ -43,6 +43,12 @@ export function createPathFinder(
         throw new ApiError("flight_not_landed", `${lookupId} has not landed`);
       }
       const points = await coalesce(lookupId, () => loadPoints(leg));
+      if (!points && hasProviderFailed) {
+        throw new ApiError(
+          "upstream_failed",
+          "The flight data provider is needed to find the aircraft",
+        );
+      }
       if (!points) throw new ApiError("path_not_found", `No public path covers ${lookupId}`);
       return {
         points,
