@@ -72,18 +72,14 @@ export function StatisticsPicture({ statistics, ref, onReady }: StatisticsPictur
   return (
     // Android can capture only a view that it has not optimised away.
     <View ref={ref} collapsable={false} className="bg-background" style={PICTURE_SIZE}>
-      <StatisticsGlobe
-        statistics={statistics}
-        insetTop={116}
-        onReady={onReady}
-        className="h-[424px]"
-      />
-      <View className="absolute inset-x-0 top-11 items-center">
+      {/* No text may overlap the globe: Android's capture paints a Skia canvas over its siblings. */}
+      <View className="h-[84px] items-center justify-end">
         <PictureText variant="display" className="text-[30px] leading-[38px]">
           {year === null ? t`My life in the air` : t`My ${year} in the air`}
         </PictureText>
       </View>
-      <View className="-mt-5 gap-3 px-6">
+      <StatisticsGlobe statistics={statistics} onReady={onReady} className="h-[320px]" />
+      <View className="gap-3 px-6">
         <View className="items-center">
           <PictureText variant="display" className="text-[46px] leading-[56px]">
             {`${formatInteger(convertDistance(distanceKm, units))} ${units}`}
