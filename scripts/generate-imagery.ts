@@ -1,6 +1,11 @@
 import { createLandImage, createShallowness, DAY_WIDTH, readMosaicPixels } from "./imagery/day";
 import { toGreyImage } from "./imagery/grey-image";
-import { combineLightsAndClouds, readClouds, readLights } from "./imagery/lights-clouds";
+import {
+  combineLightsAndClouds,
+  cropPolarCaps,
+  readClouds,
+  readLights,
+} from "./imagery/lights-clouds";
 import { createTerrain, MAX_COAST_DISTANCE, readHillshade } from "./imagery/terrain";
 import { parseSourcePaths, writeImage } from "./lib/command";
 import { readCoastlineRings } from "./lib/natural-earth";
@@ -36,7 +41,7 @@ async function generateImagery(): Promise<void> {
     await readClouds(sources.clouds),
     land,
   );
-  const overlay = toGreyImage(lightsAndClouds).jpeg({ quality: 92 });
+  const overlay = cropPolarCaps(lightsAndClouds).jpeg({ quality: 92 });
   await writeImage("assets/imagery/lights-clouds.jpg", overlay);
   await writeImage("assets/imagery/lights-clouds-4096.jpg", overlay.resize(STANDARD_WIDTH));
 }

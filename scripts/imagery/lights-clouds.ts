@@ -1,7 +1,7 @@
 import { statSync } from "node:fs";
 import path from "node:path";
 
-import sharp from "sharp";
+import sharp, { type Sharp } from "sharp";
 
 import {
   blurPixels,
@@ -17,6 +17,9 @@ const TILE_NAMES = ["N1", "N2", "N3", "N4", "S1", "S2", "S3", "S4"];
 const TILE_COLUMN_COUNT = 4;
 const WIDTH = TILE_SIZE * TILE_COLUMN_COUNT;
 const NEUTRAL_LEVEL = 128;
+/** The app repeats the first and last rows up to the poles, so the picture fades out before them. */
+const POLAR_CAP_ROW_COUNT = WIDTH / 32;
+const POLAR_FADE_ROW_COUNT = 12;
 /** Wide blurs run at this width. */
 const COARSE_WIDTH = 1008;
 
@@ -77,4 +80,16 @@ export async function combineLightsAndClouds(
     const cloud = Math.max(0, clouds[index] / 255 - clearance) / 0.88;
     return NEUTRAL_LEVEL + (light > 24 || cloud === 0 ? light / 2 : -cloud * NEUTRAL_LEVEL);
   });
+}
+
+/** Leaves out the latitudes beyond 78.75°, which have no towns and would take 5 MB of texture memory. */
+export function cropPolarCaps(pixels: GreyPixels): Sharp {
+  const height = WIDTH / 2 - 2 * POLAR_CAP_ROW_COUNT;
+  const band = pixels.subarray(POLAR_CAP_ROW_COUNT * WIDTH, (POLAR_CAP_ROW_COUNT + height) * WIDTH);
+  const faded = band.map((level, index) => {
+    const row = Math.floor(index / WIDTH);
+    const weight = smoothStep(2, POLAR_FADE_ROW_COUNT, Math.min(row, height - 1 - row));
+    return NEUTRAL_LEVEL + (level - NEUTRAL_LEVEL) * weight;
+  });
+  return sharp(faded, { raw: { width: WIDTH, height, channels: 1 } }).toColourspace("b-w");
 }

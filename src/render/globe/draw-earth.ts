@@ -18,7 +18,7 @@ import { fillTriangles } from "./fill-triangles";
 import { selectLandMask, type LandMask } from "./land-mask";
 import { getLimbPolygon } from "./limb";
 import type { Earth } from "./load-earth";
-import { shadeReducedGround } from "./reduced-ground";
+import { MAX_COLUMN_FRACTION, shadeReducedGround } from "./reduced-ground";
 import { drawStars, drawSun } from "./stars";
 
 export interface EarthView {
@@ -41,8 +41,6 @@ const LIMB_OVERLAP_PX = 3;
 /** With fewer kilometres per pixel at the target, a texel of the imagery covers about two pixels or more. */
 const MAX_MAGNIFIED_KM_PER_PIXEL = 3;
 const COLUMN_FRACTION = 0.5;
-/** Lit towns around an airport are the finest detail of any view. */
-const LIT_TOWN_COLUMN_FRACTION = 0.6;
 
 /** The size in Earth radii of a device pixel at the limb. */
 function getLimbPixelSize({ projection, pixelRatio = 1 }: EarthView): number {
@@ -69,6 +67,7 @@ function createGroundShader(earth: Earth, view: EarthView): SkShader {
   ]);
   if (!surface || !isMagnified) return shader;
 
+  // Lit towns around an airport are the finest detail of any view.
   const showsLitTowns =
     activeMask?.strength === 1 && getDotProduct(sunDirection, projection.target) < 0;
   return shadeReducedGround(surface, {
@@ -78,7 +77,7 @@ function createGroundShader(earth: Earth, view: EarthView): SkShader {
       1 + 2 * LIMB_OVERLAP_PX * getLimbPixelSize(view),
       "outside",
     ),
-    columnFraction: showsLitTowns ? LIT_TOWN_COLUMN_FRACTION : COLUMN_FRACTION,
+    columnFraction: showsLitTowns ? MAX_COLUMN_FRACTION : COLUMN_FRACTION,
     pixelRatio,
   });
 }

@@ -89,7 +89,7 @@ float getLandCoverage(float2 angles, float coast, float roughness, float footpri
   float2 maskPoint = (angles - maskCenter) * maskScale;
   float weight = maskStrength * saturate((0.5 - max(abs(maskPoint.x), abs(maskPoint.y))) * 10.0);
   if (weight > 0.0 && abs(coast) < COAST_BAND - 0.004) {
-    float edge = maskImage.eval(maskPoint + 0.5).a - 0.5 + roughness * 0.5;
+    float edge = maskImage.eval(maskPoint + 0.5).r - 0.5 + roughness * 0.5;
     float maskBlur = min(0.7 * footprint / maskTexelSize, 0.3);
     land = mix(land, saturate(0.5 + 0.5 * edge / maskBlur), weight);
   }
@@ -165,6 +165,8 @@ half4 main(float2 point) {
   float closeness = saturate(1.0 - footprint * 4500.0);
   float density = detail.y * 0.5 + 1.3 - 0.5 * closeness;
   float cloud = saturate(-overlay * density - 0.035 - 0.36 * closeness * closeness) * 0.9;
+  // Their picture stops short of the poles, where its mipmaps would smear into spokes.
+  cloud *= saturate((0.98 - abs(normal.z)) * 30.0);
   albedo = mix(albedo, float3(0.95, 0.96, 0.98) * (1.0 + detail.x * 0.12), cloud);
 
   float daylight = smoothstep(-0.12, 0.2, sunSine);

@@ -7,7 +7,7 @@ import { EARTH_RADIUS_KM, getDistanceKm, RADIANS_PER_DEGREE } from "@/core/geo/g
 import { getVectorLength, subtractVectors, toUnitVector } from "@/core/geo/vector";
 import { getCoastlineRings } from "@/core/places/coastlines";
 
-import { rasterizeShader } from "./image-shader";
+import { createImageShader, extractRedChannel, rasterizeImage } from "./image-shader";
 
 /** The vector coastlines of one region, rasterised about ten times finer than the global imagery. */
 export interface LandMask {
@@ -26,8 +26,8 @@ export interface ActiveLandMask {
 
 const LAT_SPAN_DEG = 15;
 const MAX_SIZE_PX = 1536;
-/** All the masks of one film together hold at most this many pixels (19 MB). */
-const PIXEL_BUDGET = 2 * MAX_SIZE_PX ** 2;
+/** All the masks of one film together hold at most this many pixels (7 MB). */
+const PIXEL_BUDGET = 3 * MAX_SIZE_PX ** 2;
 const MERGE_DISTANCE_KM = 450;
 /** A mask fades out between these distances from the camera to its centre. */
 const FADE_START_KM = 3200;
@@ -55,6 +55,7 @@ function drawLand(canvas: SkCanvas, region: Omit<LandMask, "shader">): void {
   }
   const path = builder.build();
   const paint = Skia.Paint();
+  paint.setColor(Skia.Color("white"));
   canvas.scale(sizePx / lonSpanDeg, -sizePx / latSpanDeg);
   canvas.translate(-west, -north);
   canvas.drawPath(path, paint);
@@ -69,7 +70,11 @@ async function createLandMask(center: GeoPoint, sizePx: number): Promise<LandMas
     latSpanDeg: LAT_SPAN_DEG,
     sizePx,
   };
-  const shader = await rasterizeShader(sizePx, sizePx, (canvas) => drawLand(canvas, region));
+  const image = await rasterizeImage(sizePx, sizePx, (canvas) => drawLand(canvas, region));
+  const grey = extractRedChannel(image);
+  const shader = createImageShader(grey);
+  image.dispose();
+  grey.dispose();
   return { ...region, shader };
 }
 

@@ -38,6 +38,8 @@ export interface Earth {
 }
 
 const FULL_IMAGERY_WIDTH_PX = 8064;
+/** The lights and clouds end 78.75° from the equator. */
+const LIGHTS_SAMPLING = { ...MAP_SAMPLING, heightFraction: 7 / 8 };
 const MIPMAP_OVERHEAD = 4 / 3;
 
 const earthByQuality = new Map<EarthQuality, Promise<Earth>>();
@@ -72,17 +74,25 @@ async function createEarth(quality: EarthQuality): Promise<Earth> {
     loadImage(terrainAsset),
     loadImage(detailAsset),
   ]);
-  const mipmapped = { ...MAP_SAMPLING, mipmap: MipmapMode.Linear };
   const dayShader = createImageShader(day);
   const terrainShader = createImageShader(terrain);
-  const detailShader = createImageShader(detail, { ...mipmapped, tileY: TileMode.Repeat });
+  const detailShader = createImageShader(detail, {
+    ...MAP_SAMPLING,
+    mipmap: MipmapMode.Linear,
+    tileY: TileMode.Repeat,
+  });
   return {
     groundEffect: compileEffect(GROUND_SOURCE),
     skyEffect: compileEffect(SKY_SOURCE),
-    farImageShaders: [dayShader, createImageShader(lights, mipmapped), terrainShader, detailShader],
+    farImageShaders: [
+      dayShader,
+      createImageShader(lights, { ...LIGHTS_SAMPLING, mipmap: MipmapMode.Linear }),
+      terrainShader,
+      detailShader,
+    ],
     nearImageShaders: [
       dayShader,
-      createImageShader(lights, { ...MAP_SAMPLING, mipmap: MipmapMode.Nearest }),
+      createImageShader(lights, { ...LIGHTS_SAMPLING, mipmap: MipmapMode.Nearest }),
       terrainShader,
       detailShader,
     ],

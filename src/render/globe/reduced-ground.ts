@@ -13,12 +13,15 @@ import {
 
 import { fillTriangles } from "./fill-triangles";
 
+/** Every copy has this fraction of the width, so that Skia reuses one texture. */
+export const MAX_COLUMN_FRACTION = 0.6;
+
 interface ReducedGround {
   /** It is disposed of. */
   shader: SkShader;
   /** Must reach a few pixels past the area that the result will fill. */
   outline: SkPoint[];
-  /** The fraction of the columns to shade. */
+  /** The fraction of the columns to shade, up to MAX_COLUMN_FRACTION. */
   columnFraction: number;
   pixelRatio: number;
 }
@@ -35,12 +38,14 @@ export function shadeReducedGround(
   { shader, outline, columnFraction, pixelRatio }: ReducedGround,
 ): SkShader {
   "worklet";
-  const width = Math.ceil(surface.width() * columnFraction);
+  const width = Math.ceil(surface.width() * MAX_COLUMN_FRACTION);
+  // One more column, which the filter reads at the right edge.
+  const shadedWidth = Math.ceil(surface.width() * columnFraction) + 1;
   const height = surface.height();
   const canvas = surface.getCanvas();
   canvas.save();
   canvas.clipRect(
-    { x: 0, y: 0, width: width / pixelRatio, height: height / pixelRatio },
+    { x: 0, y: 0, width: shadedWidth / pixelRatio, height: height / pixelRatio },
     ClipOp.Intersect,
     false,
   );

@@ -16,7 +16,7 @@ import {
 } from "@/core/geo/vector";
 
 import { ROUTE_COLOR } from "./draw-route-lines";
-import { rasterizeShader } from "./image-shader";
+import { createImageShader, rasterizeImage } from "./image-shader";
 
 const WIDTH_PX = 3072;
 const HEIGHT_PX = WIDTH_PX / 2;
@@ -99,11 +99,11 @@ function drawAirport(canvas: SkCanvas, point: GeoPoint, paint: SkPaint): void {
  * Draws routes into an equirectangular texture for the ground shader, after which a frame costs
  * the same for any number of them. The caller disposes of the result.
  */
-export function createRouteTexture(
+export async function createRouteTexture(
   routes: readonly (readonly GeoPoint[])[],
   endpoints: readonly GeoPoint[],
 ): Promise<SkShader> {
-  return rasterizeShader(WIDTH_PX, HEIGHT_PX, async (canvas) => {
+  const image = await rasterizeImage(WIDTH_PX, HEIGHT_PX, async (canvas) => {
     const paint = Skia.Paint();
     paint.setColor(Skia.Color(ROUTE_COLOR));
     // Translucent lines add up along busy corridors and leave the Earth visible elsewhere.
@@ -117,4 +117,7 @@ export function createRouteTexture(
     for (const endpoint of endpoints) drawAirport(canvas, endpoint, paint);
     paint.dispose();
   });
+  const shader = createImageShader(image);
+  image.dispose();
+  return shader;
 }
