@@ -5,7 +5,7 @@ import { useState } from "react";
 import { yieldToEventLoop } from "@/core/cancellation";
 import { importFlights, previewImport, type ImportPreview } from "@/core/imports/import-flights";
 import type { FlightLog } from "@/core/imports/parse-flight-log";
-import { readLogFile } from "@/core/imports/read-log-file";
+import { preloadImportData, readLogFile } from "@/core/imports/read-log-file";
 import { showSuccessToast } from "@/lib/toast";
 
 import { useAction } from "./use-action";
@@ -28,7 +28,10 @@ export function useLogImport(): LogImport {
 
   const pickFile = useAction(
     async () => {
-      const document = await services.documentPicker.pickDocument();
+      const picking = services.documentPicker.pickDocument();
+      // The JavaScript thread is idle while the user looks for the file.
+      preloadImportData();
+      const document = await picking;
       if (!document) return;
       setPickedLog(null);
       const log = await readLogFile(services.fileStore, document.uri);

@@ -1,10 +1,18 @@
+import { loadAirportTable } from "@/core/airports/airport-table";
 import { AppError } from "@/core/app-error";
 import { TEMPORARY_DIRECTORY } from "@/core/storage/app-files";
+import { getZoneOffsetMs } from "@/core/time/zone-offset";
 import type { FileStore } from "@/services/file-store";
 
 import { assertLogSize, parseFlightLog, type FlightLog } from "./parse-flight-log";
 
 const LOG_PATH = `${TEMPORARY_DIRECTORY}/import.csv`;
+
+/** Loads the airport table and the Intl polyfill's patterns: half the time of a first import. */
+export function preloadImportData(): void {
+  loadAirportTable();
+  getZoneOffsetMs(0, "UTC");
+}
 
 function decodeUtf8(bytes: Uint8Array): string {
   try {
