@@ -1,6 +1,8 @@
 import type { Scenario } from "../scenario";
 
 const ROUTES = ["AMS-LHR", "JHM-HNL", "SFO-HKG", "SIN-JFK", "SYD-SYD"];
+/** The route texture is drawn in batches, and the page gives no sign when it is done. */
+const ROUTE_TEXTURE_DELAY_MS = 5000;
 
 export const routeLengths: Scenario = async (app, capture) => {
   for (const route of ROUTES) {
@@ -12,5 +14,6 @@ export const routeLengths: Scenario = async (app, capture) => {
 
 export const manyFlights: Scenario = async (app, capture) => {
   await app.runAction("addManyFlights");
+  await app.page.waitForTimeout(ROUTE_TEXTURE_DELAY_MS);
   await capture("globe-many-flights");
 };
