@@ -2,7 +2,7 @@ import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 import { z } from "zod";
 
 import { isCalendarDate } from "@/core/time/local-time";
-import { isTimeZone } from "@/core/time/zone-offset";
+import { isTimeZone } from "@/core/time/time-zone";
 import { getArchivedColumns, type TableName, type TableRow } from "@/db/queries/archive";
 import { SINGLETON_ID } from "@/db/schema/settings";
 

@@ -1,7 +1,7 @@
 import { loadAirportTable } from "@/core/airports/airport-table";
 import { AppError } from "@/core/app-error";
 import { TEMPORARY_DIRECTORY } from "@/core/storage/app-files";
-import { getZoneOffsetMs } from "@/core/time/zone-offset";
+import { getZone } from "@/core/time/time-zone";
 import type { FileStore } from "@/services/file-store";
 
 import { assertLogSize, parseFlightLog, type FlightLog } from "./parse-flight-log";
@@ -11,7 +11,7 @@ const LOG_PATH = `${TEMPORARY_DIRECTORY}/import.csv`;
 /** Loads the airport table and the Intl polyfill's patterns: half the time of a first import. */
 export function preloadImportData(): void {
   loadAirportTable();
-  getZoneOffsetMs(0, "UTC");
+  getZone("UTC").offset(0);
 }
 
 function decodeUtf8(bytes: Uint8Array): string {

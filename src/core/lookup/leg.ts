@@ -1,8 +1,10 @@
 import type { components } from "@/api/schema";
 import type { Airport } from "@/core/airports/airport";
 import { findAirportByCodes } from "@/core/airports/find-airport";
+import { AppError } from "@/core/app-error";
 import type { FlightInput } from "@/core/flights/flight";
 import { getDistanceKm } from "@/core/geo/great-circle";
+import { isTimeZone } from "@/core/time/time-zone";
 
 type ApiSchemas = components["schemas"];
 
@@ -20,6 +22,9 @@ export interface Leg extends FlightInput {
 function resolveAirport(airport: ApiSchemas["Airport"], date: string): Airport {
   const bundled = findAirportByCodes(airport, date);
   if (bundled && getDistanceKm(bundled, airport) <= SAME_AIRPORT_RADIUS_KM) return bundled;
+  if (!isTimeZone(airport.tz)) {
+    throw new AppError("lookup_unavailable", `The server sent an unknown tz=${airport.tz}`);
+  }
   return {
     ...airport,
     id: `lookup-${airport.icao ?? airport.iata}`,

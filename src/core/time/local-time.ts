@@ -1,7 +1,11 @@
+import { DateTime, FixedOffsetZone } from "luxon";
+
 import { AppError } from "@/core/app-error";
 
-import { DAY_MS } from "./durations";
-import { getSurroundingOffsetsMs, getZoneOffsetMs } from "./zone-offset";
+import { DAY_MS, MINUTE_MS } from "./durations";
+import { getZone } from "./time-zone";
+
+const UTC_OPTIONS = { zone: FixedOffsetZone.utcInstance, locale: "en-US" };
 
 /** A reading of a wall clock: YYYY-MM-DD and HH:MM. */
 export interface LocalTime {
@@ -34,28 +38,34 @@ export function resolveLocalTime({ date, time }: LocalTime, timeZone: string): R
   if (Number.isNaN(wallClockMs) || !isCalendarDate(date)) {
     throw new AppError("invalid_local_time", `Invalid date=${date} or time=${time}`);
   }
-  const candidates = getSurroundingOffsetsMs(wallClockMs, timeZone).map(
-    (offsetMs) => wallClockMs - offsetMs,
-  );
-  if (candidates.length === 1) return { instants: candidates, shiftedTime: null };
-
-  const instants = candidates.filter(
-    (instant) => instant + getZoneOffsetMs(instant, timeZone) === wallClockMs,
-  );
-  if (instants.length > 0) return { instants, shiftedTime: null };
-  // The offset from before the gap moves the time forward by the gap's length.
-  return { instants: [candidates[0]], shiftedTime: toLocalTime(candidates[0], timeZone).time };
+  const zone = getZone(timeZone);
+  // Away from a clock change there is one offset, and a DateTime would slow imports down.
+  const offsetMin = zone.offset(wallClockMs - DAY_MS);
+  if (offsetMin === zone.offset(wallClockMs + DAY_MS)) {
+    return { instants: [wallClockMs - offsetMin * MINUTE_MS], shiftedTime: null };
+  }
+  const dateTime = DateTime.fromMillis(wallClockMs, UTC_OPTIONS).setZone(zone, {
+    keepLocalTime: true,
+  });
+  const resolvedMs = dateTime.toMillis() + dateTime.offset * MINUTE_MS;
+  return {
+    instants: dateTime
+      .getPossibleOffsets()
+      .map((candidate) => candidate.toMillis())
+      .sort((a, b) => a - b),
+    shiftedTime: resolvedMs === wallClockMs ? null : splitWallClock(resolvedMs).time,
+  };
 }
 
 /** The wall clock in `timeZone` at `instant` (ISO 8601 or epoch milliseconds). */
 export function toLocalTime(instant: string | number, timeZone: string): LocalTime {
   const epochMs = new Date(instant).getTime();
-  return splitWallClock(epochMs + getZoneOffsetMs(epochMs, timeZone));
+  return splitWallClock(epochMs + getZone(timeZone).offset(epochMs) * MINUTE_MS);
 }
 
 /** The device's own wall clock. Read from `Date`, because the Intl polyfill's default zone is UTC. */
 export function toDeviceLocalTime(epochMs: number): LocalTime {
-  return splitWallClock(epochMs - new Date(epochMs).getTimezoneOffset() * 60_000);
+  return splitWallClock(epochMs - new Date(epochMs).getTimezoneOffset() * MINUTE_MS);
 }
 
 export function toIsoInstant(epochMs: number): string {
