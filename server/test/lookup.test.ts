@@ -86,6 +86,16 @@ test.for([
   },
 );
 
+test("keeps the departure delay out of a missing scheduled arrival", async ({ api, mocks }) => {
+  const departure = { code: "FRA", scheduled: "2025-03-02 09:55", revised: "2025-03-02 11:55" };
+  const arrival = { code: "JFK", revised: "2025-03-02 20:45" };
+  mocks.provider.respond = () => ({ body: [createProviderRow({ departure, arrival })] });
+
+  expect(await lookUpLegs(api)).toMatchObject([
+    { schedArr: "2025-03-02T18:45:00.000Z", estimatedArr: "2025-03-02T20:45:00.000Z" },
+  ]);
+});
+
 test("lists both legs of a multi-leg number in order of departure", async ({ api, mocks }) => {
   mocks.provider.respond = () => ({
     body: [createHop("DEN", "SAN", "19:05", "21:30"), createHop("SFO", "DEN", "15:15", "17:50")],

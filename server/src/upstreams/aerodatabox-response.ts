@@ -83,6 +83,17 @@ function toAirport(reported: z.infer<typeof airportSchema>): Airport | null {
   };
 }
 
+/** For a row with no timetable arrival: the revised one, less the delay at departure. */
+function inferScheduledArrival(
+  schedDep: string,
+  revisedDep: string | null,
+  revisedArr: string | null,
+): string | null {
+  if (revisedArr === null) return null;
+  const delayMs = Date.parse(revisedDep ?? schedDep) - Date.parse(schedDep);
+  return new Date(Date.parse(revisedArr) - delayMs).toISOString();
+}
+
 /** No field means "actual": the status decides whether a revised time has happened. */
 function toLeg(row: z.infer<typeof rowSchema>, queriedNumber: string): ReportedLeg | null {
   const departureAirport = toAirport(row.departure.airport);
@@ -103,7 +114,11 @@ function toLeg(row: z.infer<typeof rowSchema>, queriedNumber: string): ReportedL
     departureAirport,
     arrivalAirport,
     schedDep,
-    schedArr: row.arrival.scheduledTime ?? revisedArr ?? row.arrival.predictedTime ?? null,
+    schedArr:
+      row.arrival.scheduledTime ??
+      inferScheduledArrival(schedDep, revisedDep, revisedArr) ??
+      row.arrival.predictedTime ??
+      null,
     estimatedDep: hasDeparted ? null : revisedDep,
     estimatedArr: hasArrived ? null : revisedArr,
     actualDep: hasDeparted ? revisedDep : null,
