@@ -1,8 +1,7 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { FlightSearch } from "@/components/home/flight-search";
 
 export default function SearchRoute(): ReactNode {
-  return <FlightSearch onClose={router.back} />;
+  return <FlightSearch />;
 }

@@ -29,13 +29,13 @@ export default function SettingsRoute(): ReactNode {
             icon={IconWorld}
             label={t`Imagery and data credits`}
             isLink
-            onPress={() => router.push("/settings/credits")}
+            onPress={() => router.navigate("/settings/credits")}
           />
           <Row
             icon={IconShieldLock}
             label={t`Privacy`}
             isLink
-            onPress={() => router.push("/settings/privacy")}
+            onPress={() => router.navigate("/settings/privacy")}
           />
         </RowGroup>
       </Section>

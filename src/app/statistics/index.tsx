@@ -23,7 +23,7 @@ export default function StatisticsRoute(): ReactNode {
   const { year } = statistics;
 
   function openPicture(): void {
-    router.push({ pathname: "/statistics/picture", params: year === null ? {} : { year } });
+    router.navigate({ pathname: "/statistics/picture", params: year === null ? {} : { year } });
   }
 
   return (

@@ -118,10 +118,15 @@ test("renders with the chosen options and opens the player", async () => {
   ]);
 });
 
+test("Render stays in position and ignores taps while rendering", async () => {
+  await startStalledRender();
+  expect(screen.getByRole("button", { name: "Render" })).toBeDisabled();
+});
+
 test("Cancel returns to the options and leaves no file", async () => {
   const { services } = await startStalledRender();
   await pressButton("Cancel");
-  expect(await screen.findByRole("button", { name: "Render" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Render", disabled: false })).toBeOnTheScreen();
   expect(listStoredFiles(services)).toEqual([]);
 });
 

@@ -48,26 +48,35 @@ export function FilmComposer({ flights, initialLengthSec }: FilmComposerProps): 
     flights.map((flight) => flight.id),
   );
 
-  const footer = progress ? (
-    <Button label={t`Cancel`} variant="secondary" onPress={cancel} />
-  ) : (
+  // Cancel replaces the length control, not Render, so that a double tap cannot end the render.
+  const footer = (
     <>
       {error && <RenderFailure error={error} />}
       <View className="flex-row flex-wrap gap-3">
-        <SegmentedControl
-          label={t`Length`}
-          options={FILM_LENGTHS_SEC.map((seconds) => ({
-            value: seconds,
-            label: t`${seconds} s`,
-          }))}
-          value={lengthSec}
-          onChange={setLengthSec}
-          className="grow-9 basis-38"
-        />
+        {progress ? (
+          <Button
+            label={t`Cancel`}
+            variant="secondary"
+            className="grow-9 basis-38"
+            onPress={cancel}
+          />
+        ) : (
+          <SegmentedControl
+            label={t`Length`}
+            options={FILM_LENGTHS_SEC.map((seconds) => ({
+              value: seconds,
+              label: t`${seconds} s`,
+            }))}
+            value={lengthSec}
+            onChange={setLengthSec}
+            className="grow-9 basis-38"
+          />
+        )}
         <Button
           label={t`Render`}
           icon={IconMovie}
           className="grow px-4"
+          isLoading={progress !== null}
           onPress={() => start(options)}
         />
       </View>

@@ -10,6 +10,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { HeaderIconButton } from "@/components/navigation/header-button";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import type { ReadyFilm } from "@/core/films/film";
@@ -25,7 +26,6 @@ import { COLORS } from "@/lib/colors";
 import { formatFilmTitle, formatFilmTotals } from "@/utils/film-text";
 
 import { getComposerHref } from "./composer-href";
-import { HeaderIconButton } from "./header-icon-button";
 import { PlayButton } from "./play-button";
 import { Scrubber } from "./scrubber";
 

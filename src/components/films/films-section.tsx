@@ -33,7 +33,7 @@ function FilmTile({ film }: { film: Film }): ReactNode {
     ? t`Play journey film of ${flightCount} flights, ${lengthSec} seconds`
     : t`Play film, ${lengthSec} seconds`;
   return (
-    <PressableArea aria-label={label} onPress={() => router.push(`/films/${film.id}`)}>
+    <PressableArea aria-label={label} onPress={() => router.navigate(`/films/${film.id}`)}>
       <Card className="h-48 w-27">
         <StoredImage path={film.thumbnailUri} />
         <LinearGradient
@@ -74,7 +74,7 @@ function FailedFilm({ film }: { film: Film }): ReactNode {
           label={t`Try again`}
           variant="secondary"
           className="min-h-11 flex-1 bg-foreground/10 px-3"
-          onPress={() => router.push(getComposerHref(film))}
+          onPress={() => router.navigate(getComposerHref(film))}
         />
       </View>
     </Notice>

@@ -5,6 +5,7 @@ import { router, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { getComposerHref } from "@/components/films/composer-href";
 import { FilmsSection } from "@/components/films/films-section";
 import { AircraftCard } from "@/components/flights/aircraft-card";
 import { FlightHeading } from "@/components/flights/flight-heading";
@@ -60,7 +61,7 @@ export function FlightDetail({ flight }: { flight: Flight }): ReactNode {
           headerRight: () => (
             <HeaderButton
               label={t`Edit`}
-              onPress={() => router.push(`/flights/${flight.id}/edit`)}
+              onPress={() => router.navigate(`/flights/${flight.id}/edit`)}
             />
           ),
         }}
@@ -75,7 +76,7 @@ export function FlightDetail({ flight }: { flight: Flight }): ReactNode {
         <Button
           label={t`Make Film`}
           icon={IconMovie}
-          onPress={() => router.push(`/films/new?flightIds=${flight.id}`)}
+          onPress={() => router.navigate(getComposerHref({ flightIds: [flight.id] }))}
         />
       </View>
       <FollowSection flight={flight} />

@@ -23,7 +23,7 @@ export function FollowRow({ view }: { view: FollowView }): ReactNode {
       const isConfirmed = await confirm({
         title: t`Turn on Lock Screen following?`,
         message: t`This flight and your next ones will appear on the Lock Screen from 30 minutes before departure. You can turn it off in Settings.`,
-        confirmLabel: t`Turn On`,
+        confirmLabel: t`Turn on`,
       });
       if (!isConfirmed) return;
       await enableLockScreen(services);

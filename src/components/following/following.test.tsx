@@ -32,7 +32,7 @@ test("a status makes Flight detail show a Live position", async () => {
 test("Follow offers to switch the setting on, then shows the flight", async () => {
   const { listActivities } = await openAppAt(300, { lockScreenEnabled: false });
   await pressButton(/Follow on Lock Screen/);
-  await answerDialog("Turn On");
+  await answerDialog("Turn on");
   await screen.findByText("On your Lock Screen");
   await waitFor(async () => expect(await listActivities()).toHaveLength(1));
 });

@@ -12,16 +12,17 @@ interface ArchiveProgressProps {
   onCancel: () => void;
 }
 
+/** Goes above the button that started the task, so that a double tap on it cannot hit Cancel. */
 export function ArchiveProgress({ label, fraction, onCancel }: ArchiveProgressProps): ReactNode {
   const { t } = useLingui();
   return (
-    <View className="gap-3">
-      <View className="flex-row items-baseline justify-between gap-3">
+    <View className="px-1 pb-2">
+      <View className="flex-row items-center gap-2">
         <Text className="shrink font-sans-medium">{label}</Text>
-        <Text variant="mono" className="text-muted">{`${Math.round(fraction * 100)}%`}</Text>
+        <Text variant="mono" className="grow text-muted">{`${Math.round(fraction * 100)}%`}</Text>
+        <Button label={t`Cancel`} variant="plain" className="-mr-3 px-3" onPress={onCancel} />
       </View>
       <ProgressBar label={label} fraction={fraction} />
-      <Button label={t`Cancel`} variant="secondary" onPress={onCancel} />
     </View>
   );
 }

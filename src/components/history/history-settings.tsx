@@ -29,7 +29,7 @@ export function HistorySettings(): ReactNode {
           icon={IconFileImport}
           label={t`Import flights`}
           isLink
-          onPress={() => router.push("/import")}
+          onPress={() => router.navigate("/import")}
         />
         <Row
           icon={IconFileExport}
@@ -43,13 +43,13 @@ export function HistorySettings(): ReactNode {
           label={t`Save an archive`}
           isLink
           isDisabled={isLogEmpty}
-          onPress={() => router.push("/archive/save")}
+          onPress={() => router.navigate("/archive/save")}
         />
         <Row
           icon={IconRestore}
           label={t`Restore from an archive`}
           isLink
-          onPress={() => router.push("/archive/restore")}
+          onPress={() => router.navigate("/archive/restore")}
         />
       </RowGroup>
     </Section>

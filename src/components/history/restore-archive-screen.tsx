@@ -63,19 +63,20 @@ export function RestoreArchiveScreen(): ReactNode {
   return (
     <ScrollScreen
       footer={
-        progress === null ? (
+        <>
+          {progress !== null && (
+            <ArchiveProgress
+              label={t`Restoring your history`}
+              fraction={progress}
+              onCancel={cancel}
+            />
+          )}
           <Button
             label={t`Choose an archive`}
             isLoading={restore.isPending}
             onPress={restore.run}
           />
-        ) : (
-          <ArchiveProgress
-            label={t`Restoring your history`}
-            fraction={progress}
-            onCancel={cancel}
-          />
-        )
+        </>
       }
     >
       {restore.error ? (

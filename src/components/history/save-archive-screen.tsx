@@ -46,15 +46,16 @@ export function SaveArchiveScreen(): ReactNode {
   return (
     <ScrollScreen
       footer={
-        progress === null ? (
+        <>
+          {progress !== null && (
+            <ArchiveProgress
+              label={t`Preparing your archive`}
+              fraction={progress}
+              onCancel={cancel}
+            />
+          )}
           <Button label={t`Save archive`} isLoading={save.isPending} onPress={save.run} />
-        ) : (
-          <ArchiveProgress
-            label={t`Preparing your archive`}
-            fraction={progress}
-            onCancel={cancel}
-          />
-        )
+        </>
       }
     >
       {save.error ? (

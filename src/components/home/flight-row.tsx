@@ -4,6 +4,7 @@ import { Link, router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
+import { getComposerHref } from "@/components/films/composer-href";
 import { FlightSummary } from "@/components/flights/flight-summary";
 import { RouteStatusBadge } from "@/components/flights/route-status-badge";
 import { FlightProgress } from "@/components/following/flight-progress";
@@ -53,11 +54,14 @@ export function FlightRow({
         <Link.Menu>
           <Link.MenuAction
             icon="film"
-            onPress={() => router.push(`/films/new?flightIds=${flight.id}`)}
+            onPress={() => router.navigate(getComposerHref({ flightIds: [flight.id] }))}
           >
             {t`Make Film`}
           </Link.MenuAction>
-          <Link.MenuAction icon="pencil" onPress={() => router.push(`/flights/${flight.id}/edit`)}>
+          <Link.MenuAction
+            icon="pencil"
+            onPress={() => router.navigate(`/flights/${flight.id}/edit`)}
+          >
             {t`Edit`}
           </Link.MenuAction>
           <Link.MenuAction icon="trash" destructive onPress={() => onDelete(flight.id)}>

@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { HeaderButton } from "@/components/navigation/header-button";
+import { CancelButton } from "@/components/navigation/header-button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SearchField } from "@/components/ui/search-field";
 import { createFlightSearch } from "@/core/flights/flight-list";
@@ -13,7 +13,7 @@ import { useFlights } from "@/hooks/use-flights";
 
 import { FlightList } from "./flight-list";
 
-export function FlightSearch({ onClose }: { onClose: () => void }): ReactNode {
+export function FlightSearch(): ReactNode {
   const { t } = useLingui();
   const { top } = useSafeAreaInsets();
   const flights = useFlights();
@@ -32,7 +32,7 @@ export function FlightSearch({ onClose }: { onClose: () => void }): ReactNode {
             onChangeText={setQuery}
           />
         </View>
-        <HeaderButton label={t`Cancel`} onPress={onClose} />
+        <CancelButton />
       </View>
       <FlightList
         items={items}

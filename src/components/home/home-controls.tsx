@@ -24,7 +24,7 @@ export function HomeControls({ hasFlights }: { hasFlights: boolean }): ReactNode
           icon={IconRoute}
           label={t`Journey`}
           showsLabel
-          onPress={() => router.push("/journey")}
+          onPress={() => router.navigate("/journey")}
         />
       </View>
       <View className="absolute right-4 flex-row gap-2" style={{ top: top + 8 }}>
@@ -32,13 +32,13 @@ export function HomeControls({ hasFlights }: { hasFlights: boolean }): ReactNode
           <GlassButton
             icon={IconSearch}
             label={t`Search flights`}
-            onPress={() => router.push("/search")}
+            onPress={() => router.navigate("/search")}
           />
         )}
         <GlassButton
           icon={IconSettings}
           label={t`Settings`}
-          onPress={() => router.push("/settings")}
+          onPress={() => router.navigate("/settings")}
         />
       </View>
       {hasFlights && (
@@ -47,7 +47,7 @@ export function HomeControls({ hasFlights }: { hasFlights: boolean }): ReactNode
             label={t`Add`}
             icon={IconPlus}
             className="pr-6 shadow-xl shadow-black"
-            onPress={() => router.push("/add")}
+            onPress={() => router.navigate("/add")}
           />
         </View>
       )}

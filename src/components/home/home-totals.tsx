@@ -32,7 +32,7 @@ export function HomeTotals({ totals }: { totals: FlightTotals }): ReactNode {
   return (
     <PressableArea
       aria-label={t`Statistics: ${summary}`}
-      onPress={() => router.push("/statistics")}
+      onPress={() => router.navigate("/statistics")}
       className="mx-4"
     >
       <Card className="flex-row items-center gap-3 py-3 pr-3 pl-4">

@@ -13,11 +13,11 @@ export function NoFlights(): ReactNode {
       title={t`No flights yet`}
       message={t`Add a flight to see it on the globe and turn it into a film. Your log stays on this phone.`}
     >
-      <Button label={t`Add`} icon={IconPlus} onPress={() => router.push("/add")} />
+      <Button label={t`Add`} icon={IconPlus} onPress={() => router.navigate("/add")} />
       <Button
         label={t`Import from another app`}
         variant="plain"
-        onPress={() => router.push("/import")}
+        onPress={() => router.navigate("/import")}
       />
     </EmptyState>
   );

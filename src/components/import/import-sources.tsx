@@ -52,7 +52,7 @@ export function ImportSources({ pickFile }: Pick<LogImport, "pickFile">): ReactN
           icon={IconArchive}
           label={t`Restore an Overwing archive`}
           isLink
-          onPress={() => router.push("/archive/restore")}
+          onPress={() => router.navigate("/archive/restore")}
         />
       </RowGroup>
     </ScrollScreen>

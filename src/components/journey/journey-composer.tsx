@@ -60,7 +60,7 @@ function TooFewFlights({ pastFlightCount }: { pastFlightCount: number }): ReactN
       }
       className="flex-1 pb-24"
     >
-      <Button label={t`Add a flight`} icon={IconPlus} onPress={() => router.push("/add")} />
+      <Button label={t`Add a flight`} icon={IconPlus} onPress={() => router.navigate("/add")} />
     </EmptyState>
   );
 }

@@ -41,7 +41,7 @@ export function JourneyFooter({ legs }: { legs: readonly Flight[] }): ReactNode 
       <Button
         label={t`Continue`}
         isDisabled={hasTooFew}
-        onPress={() => router.push(getComposerHref({ flightIds: legs.map((leg) => leg.id) }))}
+        onPress={() => router.navigate(getComposerHref({ flightIds: legs.map((leg) => leg.id) }))}
       />
     </View>
   );

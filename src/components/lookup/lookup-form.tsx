@@ -105,7 +105,7 @@ export function LookupForm(): ReactNode {
           detail={t`No flight number needed`}
           isLink
           onPress={() =>
-            router.push({
+            router.navigate({
               pathname: "/add/airport",
               params: { date, flightNumber: flightNumber ?? "" },
             })

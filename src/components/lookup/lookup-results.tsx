@@ -81,7 +81,7 @@ export function LookupResults({ query, onSearchDate }: LookupResultsProps): Reac
         <PressableArea
           key={leg.lookupId}
           onPress={() =>
-            router.push({ pathname: "/add/leg", params: { ...query, lookupId: leg.lookupId } })
+            router.navigate({ pathname: "/add/leg", params: { ...query, lookupId: leg.lookupId } })
           }
         >
           <Card className="flex-row items-center gap-2 py-3 pr-3 pl-4">

@@ -1,9 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { Icon, type IconComponent } from "@/components/ui/icon";
 import { PressableArea } from "@/components/ui/pressable-area";
 import { Text } from "@/components/ui/text";
+import { useGoBack } from "@/hooks/use-go-back";
 
 /** A text button for a stack header. */
 export function HeaderButton({
@@ -22,9 +23,28 @@ export function HeaderButton({
   );
 }
 
-function CancelButton(): ReactNode {
+interface HeaderIconButtonProps {
+  icon: IconComponent;
+  label: string;
+  onPress: () => void;
+}
+
+export function HeaderIconButton({ icon, label, onPress }: HeaderIconButtonProps): ReactNode {
+  return (
+    <PressableArea
+      aria-label={label}
+      onPress={onPress}
+      className="min-h-11 items-center justify-center px-3"
+    >
+      <Icon icon={icon} size={22} />
+    </PressableArea>
+  );
+}
+
+export function CancelButton(): ReactNode {
   const { t } = useLingui();
-  return <HeaderButton label={t`Cancel`} onPress={router.back} />;
+  const goBack = useGoBack();
+  return <HeaderButton label={t`Cancel`} onPress={goBack} />;
 }
 
 /** The `headerLeft` of a modal screen. */

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from "react";
 import { FlatList, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { HeaderIconButton } from "@/components/films/header-icon-button";
+import { HeaderIconButton } from "@/components/navigation/header-button";
 import { MissingScreen } from "@/components/navigation/missing-screen";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Text } from "@/components/ui/text";

@@ -54,7 +54,7 @@ export function PhotosSection({ flight }: { flight: Flight }): ReactNode {
             <PressableArea
               key={photo.id}
               aria-label={getPhotoLabel(index + 1)}
-              onPress={() => router.push(`/flights/${flight.id}/photos?photoId=${photo.id}`)}
+              onPress={() => router.navigate(`/flights/${flight.id}/photos?photoId=${photo.id}`)}
             >
               <Card className="size-26">
                 <StoredImage path={photo.localUri} />

@@ -68,7 +68,7 @@ export function RecordingBanner(): ReactNode {
   return (
     <Banner
       recording={recording}
-      onPress={() => router.push(`/flights/${recording.flightId}/record`)}
+      onPress={() => router.navigate(`/flights/${recording.flightId}/record`)}
     />
   );
 }

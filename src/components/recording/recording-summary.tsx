@@ -4,9 +4,11 @@ import IconMovie from "@tabler/icons-react-native/IconMovie";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { getComposerHref } from "@/components/films/composer-href";
 import { Button } from "@/components/ui/button";
 import type { Flight } from "@/core/flights/flight";
 import type { Recording } from "@/core/recording/read-recordings";
+import { useGoBack } from "@/hooks/use-go-back";
 import { useUnits } from "@/hooks/use-settings";
 import { formatRecordingDuration, formatTrackLength } from "@/utils/recording-text";
 
@@ -60,6 +62,7 @@ interface SummaryButtonsProps {
 
 export function SummaryButtons({ recording, onRetry }: SummaryButtonsProps): ReactNode {
   const { t } = useLingui();
+  const goBack = useGoBack();
   const { flightId, state } = recording;
   return (
     <>
@@ -69,10 +72,10 @@ export function SummaryButtons({ recording, onRetry }: SummaryButtonsProps): Rea
         <Button
           label={t`Make Film`}
           icon={IconMovie}
-          onPress={() => router.replace(`/films/new?flightIds=${flightId}`)}
+          onPress={() => router.replace(getComposerHref({ flightIds: [flightId] }))}
         />
       )}
-      <Button label={t`Done`} variant="plain" onPress={router.back} />
+      <Button label={t`Done`} variant="plain" onPress={goBack} />
     </>
   );
 }

@@ -18,7 +18,7 @@ import { ShortTrackNotice } from "./short-track-notice";
 function StartRow({ flightId }: { flightId: string }): ReactNode {
   const { t } = useLingui();
   const activeRecording = useActiveRecording();
-  const openScreen = (): void => router.push(`/flights/${flightId}/record`);
+  const openScreen = (): void => router.navigate(`/flights/${flightId}/record`);
   const start = useStartRecording(flightId, { showsPrompts: false, onFinished: openScreen });
   const isRecorded = activeRecording?.flightId === flightId;
   return (

@@ -20,7 +20,7 @@ export function JourneyButton({ flights, now }: { flights: Flight[]; now: number
       <Button
         label={t`Make a journey film`}
         icon={IconMovie}
-        onPress={() => router.push(`/journey?flightIds=${flightIds.join(",")}`)}
+        onPress={() => router.navigate(`/journey?flightIds=${flightIds.join(",")}`)}
       />
       {flights.length > MAX_FILM_FLIGHT_COUNT && (
         <Text variant="caption" className="-mt-1 text-center">

@@ -19,8 +19,12 @@ export function NoStatistics(): ReactNode {
         message={t`Your figures start with your first departure. Past flights count too.`}
         className="flex-1 pb-24"
       >
-        <Button label={t`Import from another app`} onPress={() => router.push("/import")} />
-        <Button label={t`Add a past flight`} variant="plain" onPress={() => router.push("/add")} />
+        <Button label={t`Import from another app`} onPress={() => router.navigate("/import")} />
+        <Button
+          label={t`Add a past flight`}
+          variant="plain"
+          onPress={() => router.navigate("/add")}
+        />
       </EmptyState>
     </>
   );

@@ -20,7 +20,7 @@ function RecordFlight({ label, flight }: { label: string; flight: Flight }): Rea
   return (
     <PressableArea
       className="flex-row items-center gap-3 px-4 py-3"
-      onPress={() => router.push(`/flights/${flight.id}`)}
+      onPress={() => router.navigate(`/flights/${flight.id}`)}
     >
       <View className="flex-1 gap-0.5">
         <Text variant="caption">{`${label} · ${formatDate(flight.date)}`}</Text>
