@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from "vitest";
 
-import { addSampleFlight, getSampleAirport } from "@dev/sample-flights";
+import { addSampleFlight, buildSampleFlight, getSampleAirport } from "@dev/sample-flights";
 import { createTestServices } from "@test/services";
 
 import {
@@ -11,8 +11,15 @@ import {
 } from "./flight-form";
 import { getFlight } from "./read-flights";
 import { updateFlight } from "./save-flight";
+import { getTimetable } from "./timetable";
 
 const NO_TIMES = { schedDep: null, schedArr: null };
+const DIVERTED = {
+  route: "SFO-PHX",
+  departure: "2025-03-02T10:00",
+  durationMin: 210,
+  plannedArrivalAirport: getSampleAirport("DFW"),
+};
 
 async function editFlight(sample, ...edits) {
   const services = await createTestServices();
@@ -102,5 +109,31 @@ test("drops the lookup and actual times when the date changes", async () => {
   expect(await editFlight(lookedUp, { date: "2025-03-03" })).toMatchObject({
     lookupId: null,
     actualDep: null,
+  });
+});
+
+test.each([
+  ["only an arrival", { schedDep: null }],
+  ["seconds", { schedDep: "2025-03-02T09:55:30.000Z" }],
+  ["a departure at 24:00 of its date", { departure: "2025-03-03T00:00", date: "2025-03-02" }],
+])("keeps imported times with %s when another field is edited", async (_name, sample) => {
+  const { schedDep, schedArr } = buildSampleFlight(sample);
+  expect(await editFlight(sample, { airline: "Condor" })).toMatchObject({ schedDep, schedArr });
+});
+
+test("reads the scheduled arrival of a diverted flight on its destination's clock", async () => {
+  const flight = await editFlight(DIVERTED, { arrivalTime: "15:45" });
+  expect(getTimetable(flight).arrival.superseded.time).toBe("15:45");
+});
+
+test("keeps the diversion when the date is corrected", async () => {
+  const flight = await editFlight(DIVERTED, { date: "2025-03-03" });
+  expect(flight.plannedArrivalAirport).toMatchObject({ iata: "DFW" });
+});
+
+test("restores the schedule when a diverted flight is given its destination again", async () => {
+  expect(await editFlight(DIVERTED, { arrivalAirport: getSampleAirport("DFW") })).toMatchObject({
+    plannedArrivalAirport: null,
+    schedArr: buildSampleFlight(DIVERTED).schedArr,
   });
 });

@@ -46,6 +46,8 @@ export interface FormSchedule {
   departure?: ResolvedLocalTime;
   arrival?: ResolvedLocalTime;
   errors?: FlightFormErrors;
+  /** The scheduled destination of a diverted flight, to which the arrival time belongs. */
+  plannedArrivalAirport?: Airport | null;
 }
 
 export interface FlightFormResult {
@@ -62,6 +64,13 @@ const SCHEDULE_FIELDS = [
   "departureTime",
   "arrivalTime",
 ];
+const TIME_FIELDS = [
+  "departureTime",
+  "arrivalTime",
+  "arrivalDayOffset",
+  "departureOccurrence",
+  "arrivalOccurrence",
+] as const;
 const NO_SCHEDULE: FormSchedule = { schedDep: null, schedArr: null };
 
 export function getEmptyFormValues(date: string, flightNumber: string = ""): FlightFormValues {
@@ -88,7 +97,8 @@ function getOccurrence(instant: string | null, timeZone: string): number {
 
 export function getFormValues(flight: Flight): FlightFormValues {
   const { departureAirport, arrivalAirport, schedDep, schedArr } = flight;
-  const arrival = schedArr === null ? null : toLocalTime(schedArr, arrivalAirport.tz);
+  const destinationZone = (flight.plannedArrivalAirport ?? arrivalAirport).tz;
+  const arrival = schedArr === null ? null : toLocalTime(schedArr, destinationZone);
   return {
     departureAirport,
     arrivalAirport,
@@ -97,7 +107,7 @@ export function getFormValues(flight: Flight): FlightFormValues {
     arrivalTime: arrival && arrival.time,
     arrivalDayOffset: arrival && getDayDifference(flight.date, arrival.date),
     departureOccurrence: getOccurrence(schedDep, departureAirport.tz),
-    arrivalOccurrence: getOccurrence(schedArr, arrivalAirport.tz),
+    arrivalOccurrence: getOccurrence(schedArr, destinationZone),
     flightNumber: flight.flightNumber ?? "",
     airline: flight.airline ?? "",
     aircraftType: flight.aircraftType ?? "",
@@ -141,10 +151,29 @@ function resolveFormSchedule(values: FlightFormValues): FormSchedule {
   }
 }
 
+function hasSameAirports(original: Flight, values: FlightFormValues): boolean {
+  return (
+    original.depAirportId === values.departureAirport?.id &&
+    original.arrAirportId === values.arrivalAirport?.id
+  );
+}
+
+/** Unedited times stay as stored: the form cannot express seconds, or an arrival alone. */
+function resolveEditedSchedule(values: FlightFormValues, original: Flight): FormSchedule {
+  if (!hasSameAirports(original, values)) return resolveFormSchedule(values);
+  const { date, schedDep, schedArr, plannedArrivalAirport } = original;
+  const arrivalAirport = plannedArrivalAirport ?? original.arrivalAirport;
+  const schedule = { ...resolveFormSchedule({ ...values, arrivalAirport }), plannedArrivalAirport };
+  const originalValues = getFormValues(original);
+  const isEdited =
+    values.date !== date || TIME_FIELDS.some((field) => values[field] !== originalValues[field]);
+  return isEdited ? schedule : { ...schedule, schedDep, schedArr, errors: {} };
+}
+
 /** Validates `values`. What the form does not show is kept from `original` while it still applies. */
 export function evaluateFlightForm(values: FlightFormValues, original?: Flight): FlightFormResult {
   const { date, departureAirport, arrivalAirport } = values;
-  const schedule = resolveFormSchedule(values);
+  const schedule = original ? resolveEditedSchedule(values, original) : resolveFormSchedule(values);
   const errors = { ...schedule.errors };
   if (!departureAirport) errors.departureAirport = "airport_required";
   if (!arrivalAirport) errors.arrivalAirport = "airport_required";
@@ -160,6 +189,8 @@ export function evaluateFlightForm(values: FlightFormValues, original?: Flight):
   }
   const leg = { date, departureAirport, arrivalAirport };
   const sameLeg = original && isSameLeg(original, leg) ? original : null;
+  // An imported flight can have a duration without times.
+  const hasImportedDuration = original?.schedArr === null && hasSameAirports(original, values);
   const input: FlightInput = {
     ...leg,
     flightNumber,
@@ -167,19 +198,11 @@ export function evaluateFlightForm(values: FlightFormValues, original?: Flight):
     aircraftType: values.aircraftType.trim() || null,
     schedDep: schedule.schedDep,
     schedArr: schedule.schedArr,
-    plannedArrivalAirport: sameLeg?.plannedArrivalAirport ?? null,
+    plannedArrivalAirport: schedule.plannedArrivalAirport ?? null,
     actualDep: sameLeg?.actualDep ?? null,
     actualArr: sameLeg?.actualArr ?? null,
     lookupId: sameLeg?.flightNumber === flightNumber ? sameLeg.lookupId : null,
-    // An imported flight can have a duration without times.
-    durationMin: hasImportedDuration(original, leg) ? original?.durationMin : null,
+    durationMin: hasImportedDuration ? original.durationMin : null,
   };
   return { errors, schedule, input };
-}
-
-function hasImportedDuration(
-  original: Flight | undefined,
-  leg: Pick<FlightInput, "departureAirport" | "arrivalAirport">,
-): boolean {
-  return original?.schedArr === null && isSameLeg(original, { ...leg, date: original.date });
 }
