@@ -1,5 +1,5 @@
 import type { Airport } from "@/core/airports/airport";
-import { toDeviceLocalTime } from "@/core/time/local-time";
+import { toDeviceLocalTime, toIsoInstant } from "@/core/time/local-time";
 import type { FlightRecord } from "@/db/queries/flights";
 
 export type RouteSource = FlightRecord["routeSource"];
@@ -39,8 +39,11 @@ export function getDepartureInstant(flight: FlightTimes): string | null {
   return flight.actualDep ?? flight.schedDep;
 }
 
+/** Until the actual arrival is known, a flight that left late also arrives late. */
 export function getArrivalInstant(flight: FlightTimes): string | null {
-  return flight.actualArr ?? flight.schedArr;
+  const { schedDep, schedArr, actualDep, actualArr } = flight;
+  if (actualArr || !schedDep || !schedArr || !actualDep) return actualArr ?? schedArr;
+  return toIsoInstant(Date.parse(schedArr) + Date.parse(actualDep) - Date.parse(schedDep));
 }
 
 function getMinutesBetween(departure: string | null, arrival: string | null): number | null {

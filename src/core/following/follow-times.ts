@@ -1,4 +1,4 @@
-import type { Flight } from "@/core/flights/flight";
+import { getArrivalInstant, type Flight } from "@/core/flights/flight";
 import { HOUR_MS, MINUTE_MS } from "@/core/time/durations";
 import type { FollowStatus } from "@/services/push-channel";
 
@@ -17,13 +17,11 @@ export interface FollowTimes {
 
 /** Null for a flight whose departure or arrival time is unknown. */
 export function getFollowTimes(flight: Flight, status: FollowStatus | null): FollowTimes | null {
-  const arrival = flight.actualArr ?? status?.arrivalAt ?? flight.schedArr;
+  const arrival = flight.actualArr ?? status?.arrivalAt ?? getArrivalInstant(flight);
   if (flight.schedDep === null || arrival === null) return null;
   const scheduledAtMs = Date.parse(flight.schedDep);
   const departureAtMs = Date.parse(flight.actualDep ?? status?.departureAt ?? flight.schedDep);
-  // Without later news, a flight that left late also arrives late.
-  const carriedDelayMs = flight.actualArr || status ? 0 : departureAtMs - scheduledAtMs;
-  const arrivalAtMs = Date.parse(arrival) + carriedDelayMs;
+  const arrivalAtMs = Date.parse(arrival);
   const outcomeAtMs = status?.phase === "cancelled" ? Date.parse(status.at) : arrivalAtMs;
   return {
     startAtMs: scheduledAtMs - FOLLOW_MARGIN_MS,
