@@ -14,7 +14,7 @@ import { buildTrackedRoute, simplifyRoute } from "./route";
 
 const ROUTE_VERTEX_LIMIT = 2000;
 const OUTLINE_VERTEX_LIMIT = 16;
-/** A recorded track below this share of the airport distance, such as a test walk, is not drawn. */
+/** A recorded track below this share of the flight's length, such as a test walk, is not drawn. */
 const MIN_RECORDED_FRACTION = 0.05;
 
 function saveGreatCircleRoute(database: Database, flight: Flight): RouteSource {
@@ -49,13 +49,19 @@ function saveUnrecordedRoute(database: Database, flight: Flight): RouteSource {
     : saveGreatCircleRoute(database, flight);
 }
 
+/** The airport distance, or the public path's length for a flight back to its own airport. */
+function getFlightLengthKm(database: Database, flight: Flight): number {
+  return flight.depAirportId === flight.arrAirportId
+    ? getPathLengthKm(selectPublicPath(database, flight.id))
+    : getDistanceKm(flight.departureAirport, flight.arrivalAirport);
+}
+
 /** Derives the flight's route source, distance and simplified routes from its stored points. */
 export function refreshFlightRoute(database: Database, flightId: string): void {
   const flight = getFlight(database, flightId);
   const tracks = readRecordedTracks(database, flightId);
   const longestTrack = tracks.find(({ points }) => points.length >= 2);
-  const minLengthKm =
-    getDistanceKm(flight.departureAirport, flight.arrivalAirport) * MIN_RECORDED_FRACTION;
+  const minLengthKm = getFlightLengthKm(database, flight) * MIN_RECORDED_FRACTION;
 
   runInTransaction(database, (transaction) => {
     for (const { recordingId, lengthKm } of tracks) {
