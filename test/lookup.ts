@@ -5,7 +5,7 @@ import { buildSampleFlight, getSampleAirport } from "@dev/sample-flights";
 import { createTestApi } from "./api";
 import { createTestServices } from "./services";
 
-export const PATH_ATTRIBUTION = {
+const PATH_ATTRIBUTION = {
   id: "paths",
   text: "Test paths",
   url: "https://example.com",
@@ -46,7 +46,7 @@ export function buildErrorResponse(status: number, code: string) {
   return new Response(JSON.stringify({ code, message: code }), { status });
 }
 
-function buildPathResponse() {
+export function buildPathResponse() {
   const { points, attributions } = buildTestPath();
   return { points: points.map((point) => ({ ...point, t: toIsoInstant(point.t) })), attributions };
 }

@@ -167,6 +167,16 @@ describe("polling", () => {
     ]);
   });
 
+  test("drops a status that arrives after an edit changed the leg", async () => {
+    const { services, database, flightId, server, setClock } = await setUpPostedFollow();
+    setClock(0);
+    server.respond = () => {
+      updateFlight(database, flightId, buildSampleFlight({ departure: "2025-03-09T10:55" }));
+      return { flightId, lookupId: LOOKUP_ID, status: buildStatus(0) };
+    };
+    expect(await fetchFollowStatuses(services)).toEqual([]);
+  });
+
   test("makes no request before the window", async () => {
     const { services, requests } = await setUpPostedFollow();
     await fetchFollowStatuses(services);

@@ -109,17 +109,20 @@ export async function syncServerFollows(services: ServerServices): Promise<void>
 
 /** The status of each followed flight within its window. Rejects if the server is unreachable. */
 export async function fetchFollowStatuses(services: PollServices): Promise<StatusEvent[]> {
-  const events: StatusEvent[] = [];
+  const events: (StatusEvent & { lookupId: string })[] = [];
   for (const { flight, follow, times } of listServerFollows(services)) {
     if (follow.serverFollow?.refusal !== null || services.clock.now() < times.startAtMs) continue;
     const { data, error } = await services.apiClient.GET("/follow/{flightId}", {
       params: { path: { flightId: flight.id } },
     });
-    if (data?.lookupId === flight.lookupId) events.push(data);
+    if (data) events.push(data);
     // The next sync posts it again, and learns from the answer whether the flight has ended.
     if (error?.code === "follow_not_found") {
       upsertFollow(services.database, flight.id, { serverFollow: null });
     }
   }
-  return events;
+  // Checked last, because a flight can be edited while any of the requests is pending.
+  return events.filter(
+    ({ flightId, lookupId }) => findFlight(services.database, flightId)?.lookupId === lookupId,
+  );
 }

@@ -1,7 +1,7 @@
 import { getFlightPhase, type Flight } from "@/core/flights/flight";
 import { normalizeFlightNumber } from "@/core/flights/flight-number";
-import { getFlight } from "@/core/flights/read-flights";
-import { updateFlight } from "@/core/flights/save-flight";
+import { findFlight, getFlight } from "@/core/flights/read-flights";
+import { isSameLeg, updateFlight } from "@/core/flights/save-flight";
 import { DAY_MS } from "@/core/time/durations";
 import type { Database } from "@/db/database";
 import { hasPublicPath } from "@/db/queries/public-paths";
@@ -37,20 +37,31 @@ function isLegOf(flight: Flight, leg: Leg): boolean {
   );
 }
 
+/** The current row of `flight`. Null if it was deleted, or its number, date or airports changed. */
+function findUnchangedFlight(database: Database, flight: Flight): Flight | null {
+  const current = findFlight(database, flight.id);
+  return current?.flightNumber === flight.flightNumber && isSameLeg(current, flight)
+    ? current
+    : null;
+}
+
 /** Refreshes the flight's actual times and diversion, then fetches its path without saving it. */
 export async function requestFlownPath(
   services: Pick<Services, "apiClient" | "database">,
   flightId: string,
 ): Promise<PathResult> {
-  const query = getLookupQuery(getFlight(services.database, flightId));
+  const { database } = services;
+  const requestedFlight = getFlight(database, flightId);
+  const query = getLookupQuery(requestedFlight);
   const { legs } = query ? await fetchLegs(services, query) : { legs: [] };
-  // Read again, because the flight can be edited while the request is under way.
-  const flight = getFlight(services.database, flightId);
+  // The flight can be edited or deleted while either request is pending.
+  const flight = findUnchangedFlight(database, requestedFlight);
+  if (!flight) return { status: "notFound" };
   const leg = legs.find(
     (candidate) => candidate.date === flight.date && isLegOf(flight, candidate),
   );
   if (!leg) return { status: "notFound" };
-  updateFlight(services.database, flightId, {
+  updateFlight(database, flightId, {
     ...leg,
     flightNumber: flight.flightNumber,
     airline: flight.airline ?? leg.airline,
@@ -61,5 +72,7 @@ export async function requestFlownPath(
     actualArr: leg.actualArr ?? flight.actualArr,
     durationMin: flight.durationMin,
   });
-  return fetchPath(services, leg.lookupId);
+  const refreshedFlight = getFlight(database, flightId);
+  const path = await fetchPath(services, leg.lookupId);
+  return findUnchangedFlight(database, refreshedFlight) ? path : { status: "notFound" };
 }

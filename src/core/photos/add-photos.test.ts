@@ -118,3 +118,12 @@ test("deleting the flight during a copy leaves no file", async () => {
   await addPhotos(services, flightId);
   expect(listStoredFiles(services)).toEqual([]);
 });
+
+test("reports no photo as skipped when the flight is deleted during the copying", async () => {
+  const { services, flightId, picked, writeCopy } = await setUpPicker();
+  picked[0].saveCopy.mockImplementation(async (path) => {
+    deleteFlight(services, flightId);
+    await writeCopy(path);
+  });
+  expect(await addPhotos(services, flightId)).toBe(0);
+});

@@ -1,6 +1,6 @@
 import { AppError } from "@/core/app-error";
 import type { Flight } from "@/core/flights/flight";
-import { getFlight } from "@/core/flights/read-flights";
+import { findFlight, getFlight } from "@/core/flights/read-flights";
 import { PHOTOS_DIRECTORY, TEMPORARY_DIRECTORY } from "@/core/storage/app-files";
 import { insertPhoto } from "@/db/queries/photos";
 import type { PickedPhoto } from "@/services/photo-picker";
@@ -53,6 +53,8 @@ export async function addPhotos(services: AddPhotosServices, flightId: string): 
         throw new AppError("not_enough_space", `freeBytes=${freeBytes} is too low for a photo`);
       }
       await storePhoto(services, flight, photo).catch(() => skippedCount++);
+      // The insert of a deleted flight's photo fails, which is no fault of the photo.
+      if (!findFlight(services.database, flightId)) return 0;
     }
   } finally {
     for (const photo of photos) photo.release();
