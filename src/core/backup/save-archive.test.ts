@@ -2,12 +2,15 @@ import { getTableName } from "drizzle-orm";
 import { unzipSync } from "fflate";
 import { expect, test } from "vitest";
 
+import { getFlight } from "@/core/flights/read-flights";
+import { stopRecording } from "@/core/recording/phone-recording";
 import { ARCHIVED_TABLES } from "@/db/queries/archive";
 import { setCondition } from "@dev/fakes/controls";
 import { createMemoryFileStore } from "@dev/fakes/file-store";
 import { addSampleFlight } from "@dev/sample-flights";
 import { createFilledPhone, restoreArchiveBytes, saveArchiveBytes } from "@test/archives";
 import { dumpTables } from "@test/failures";
+import { createLeg, createRecordingFixture } from "@test/recording";
 import { createTestServices } from "@test/services";
 
 import { saveArchive } from "./save-archive";
@@ -83,3 +86,23 @@ test("more than 4 GB is refused before any of it is read", async () => {
     code: "archive_too_large",
   });
 });
+
+test.each([1, 2, 3, 4])(
+  "a recording that ends after page %d still gives its flight a route",
+  async (stopPageCount) => {
+    const fixture = await createRecordingFixture();
+    const { services, database, flightId } = fixture;
+    await fixture.start();
+    await fixture.deliver(createLeg(0, 2000, 250));
+    let pageCount = 0;
+    const path = await saveArchive(services, {
+      includesFilms: false,
+      onProgress() {
+        if (++pageCount === stopPageCount) void stopRecording(services);
+      },
+    });
+    const newPhone = await createTestServices();
+    await restoreArchiveBytes(newPhone, await services.fileStore.readBytes(path));
+    expect(getFlight(newPhone.database, flightId)).toEqual(getFlight(database, flightId));
+  },
+);

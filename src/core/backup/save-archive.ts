@@ -42,6 +42,15 @@ const OUTPUT_DIRECTORY = `${TEMPORARY_DIRECTORY}/archive`;
 const TYPICAL_ROW_BYTES = 200;
 const WORK_PER_ROW = TYPICAL_ROW_BYTES * WORK_PER_DATA_BYTE;
 
+/**
+ * Recordings go first. One that ends later is archived as running, so a restore derives its flight's
+ * route again instead of trusting rows from before its end.
+ */
+const TABLE_WRITE_ORDER: TableName[] = [
+  "recordings",
+  ...TABLE_NAMES.filter((name) => name !== "recordings"),
+];
+
 /** Small enough for the screen to respond between pages. A route has up to 2,000 vertices. */
 function getPageSize(name: TableName): number {
   return name === "flightRoutes" ? 2 : 1000;
@@ -95,7 +104,7 @@ async function writeArchive(
   const advance = createProgress(mediaBytes + rowCount * WORK_PER_ROW, options);
   const filmIds = options.includesFilms ? films.ids : new Set<string>();
   const filters = createRowFilters(database, photos.ids, filmIds);
-  for (const name of TABLE_NAMES) await writeTable(zip, database, name, filters, advance);
+  for (const name of TABLE_WRITE_ORDER) await writeTable(zip, database, name, filters, advance);
   for (const path of paths) {
     const reader = fileStore.openReader(path);
     await zip.addFile(path, reader, advance).finally(() => reader.close());
