@@ -1,7 +1,12 @@
 import { expect, test } from "vitest";
 
 import { listFlights } from "@/core/flights/read-flights";
-import { addManyFlights, addSampleFlight, type SampleFlight } from "@dev/sample-flights";
+import {
+  addManyFlights,
+  addSampleFlight,
+  getSampleAirport,
+  type SampleFlight,
+} from "@dev/sample-flights";
 import { createTestServices } from "@test/services";
 
 import { computeStatistics, listDepartedFlights, selectJourneyFlights } from "./statistics";
@@ -89,4 +94,10 @@ test("a journey takes the 20 longest flights, oldest first", async () => {
   expect(selectJourneyFlights(flights, services.clock.now())).toEqual(
     flights.filter((flight) => flight.distanceKm >= minDistanceKm).reverse(),
   );
+});
+
+test("an airport whose country is unknown adds no country", async () => {
+  const arrivalAirport = { ...getSampleAirport("JFK"), id: "lookup-XXXX", country: "" };
+  const flights = await storeFlights({ arrivalAirport });
+  expect(computeStatistics(flights, null).countries).toEqual(["DE"]);
 });

@@ -95,7 +95,7 @@ export function computeStatistics(allFlights: readonly Flight[], year: string | 
     airports,
     earthCircuitCount: totals.distanceKm / EQUATOR_LENGTH_KM,
     untimedFlightCount: flights.filter((flight) => flight.durationMin === null).length,
-    countries: [...new Set(airports.map(({ item }) => item.country))],
+    countries: [...new Set(airports.map(({ item }) => item.country).filter(Boolean))],
     longestFlight: flightsByDistance.at(0) ?? null,
     shortestFlight: flightsByDistance.at(-1) ?? null,
     routes: rankRoutes(flights),

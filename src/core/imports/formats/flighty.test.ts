@@ -88,3 +88,13 @@ test.each(["1400.0", "1.4E+03", '"1,400"', "1.400", "1\u00a0400"])(
     expect(parseRow({ Flight: text }).flightNumber).toBe("BA1400");
   },
 );
+
+test.each(["BAW.", "(BAW)", "ba.", "'BAW"])(
+  "ignores the punctuation of airline code %s",
+  (code) => {
+    expect(parseRow({ Airline: code })).toMatchObject({
+      flightNumber: "BA117",
+      airline: "British Airways",
+    });
+  },
+);

@@ -16,6 +16,7 @@ const DATE_COLUMNS = ["Date", ...Object.values(TIME_COLUMNS).flat()];
 // A spreadsheet saves booleans in its own language.
 const TRUE_PATTERN = /^(true|yes|1|wahr|vrai|verdadero|verdadeiro|vero|waar)$/i;
 const FALSE_PATTERN = /^(|false|no|0|falsch|faux|falso|onwaar)$/i;
+const PUNCTUATED_CODE_PATTERN = /^[\p{P} ]*([a-z\d]{2,3})[\p{P} ]*$/iu;
 
 function readEntry(row: LogRow): LogEntry {
   const canceledText = row.getCell("Canceled");
@@ -23,7 +24,7 @@ function readEntry(row: LogRow): LogEntry {
     const reason = TRUE_PATTERN.test(canceledText) ? "cancelled" : "invalid_value";
     throw new SkippedRowError(reason, "Canceled");
   }
-  const airlineCode = row.getCell("Airline");
+  const airlineCode = row.getCell("Airline").replace(PUNCTUATED_CODE_PATTERN, "$1");
   const airline = findAirline(airlineCode);
   return {
     ...readTimetable(row, {
