@@ -11,7 +11,9 @@ interface Deviation {
 
 /** The point between `startIndex` and `endIndex` that lies farthest from their chord. */
 function findLargestDeviation(vectors: Vector3[], startIndex: number, endIndex: number): Deviation {
-  const [startX, startY, startZ] = vectors[startIndex];
+  const startX = vectors[startIndex][0];
+  const startY = vectors[startIndex][1];
+  const startZ = vectors[startIndex][2];
   const chordX = vectors[endIndex][0] - startX;
   const chordY = vectors[endIndex][1] - startY;
   const chordZ = vectors[endIndex][2] - startZ;
@@ -51,11 +53,16 @@ export function findSignificantIndices(
   const ranked: Deviation[] = [];
   const ranges = [{ startIndex: 0, endIndex: points.length - 1, parentKm: Infinity }];
   for (let range = ranges.pop(); range; range = ranges.pop()) {
-    const { index, distanceKm } = findLargestDeviation(vectors, range.startIndex, range.endIndex);
+    const { startIndex, endIndex } = range;
+    if (endIndex - startIndex < 2) continue;
+    const { index, distanceKm } = findLargestDeviation(vectors, startIndex, endIndex);
     if (distanceKm < TOLERANCE_KM) continue;
     const parentKm = Math.min(distanceKm, range.parentKm);
     ranked.push({ index, distanceKm: parentKm });
-    ranges.push({ ...range, endIndex: index, parentKm }, { ...range, startIndex: index, parentKm });
+    ranges.push(
+      { startIndex, endIndex: index, parentKm },
+      { startIndex: index, endIndex, parentKm },
+    );
   }
   ranked.sort((a, b) => b.distanceKm - a.distanceKm);
   const indices = new Set([

@@ -52,6 +52,11 @@ export function getVectorLength(vector: Vector3): number {
 /** Returns the zero vector unchanged. */
 export function normalizeVector(vector: Vector3): Vector3 {
   "worklet";
-  const length = getVectorLength(vector);
-  return length === 0 ? vector : scaleVector(vector, 1 / length);
+  const x = vector[0];
+  const y = vector[1];
+  const z = vector[2];
+  const length = Math.sqrt(x * x + y * y + z * z);
+  if (length === 0) return vector;
+  const factor = 1 / length;
+  return [x * factor, y * factor, z * factor];
 }

@@ -12,16 +12,20 @@ export interface City extends GeoPoint {
   population: number;
 }
 
-export interface RouteCity extends City {
+interface Approach {
   /** From the start of the route to its closest approach to the city. */
   distanceAlongRouteKm: number;
   distanceFromRouteKm: number;
 }
 
+export interface RouteCity extends City, Approach {}
+
 interface Segment {
   start: GeoPoint;
   startVector: Vector3;
   chord: Vector3;
+  /** Of `chord`. */
+  squaredLength: number;
   startKm: number;
   lengthKm: number;
 }
@@ -40,14 +44,17 @@ function findCitiesNearPoint(point: GeoPoint, radiusKm: number): City[] {
   const lastBand = Math.floor(point.lat + radiusDeg + 90);
   const maxAbsoluteLat = Math.min(90, Math.abs(point.lat) + radiusDeg);
   const maxLonDelta = radiusDeg / Math.cos(maxAbsoluteLat * RADIANS_PER_DEGREE);
-  return loadCitiesByLatitude()
-    .slice(firstBand, lastBand + 1)
-    .flatMap((band) =>
-      band.filter((city) => {
-        const lonDelta = Math.abs(((city.lon - point.lon + 540) % 360) - 180);
-        return lonDelta <= maxLonDelta && getDistanceKm(point, city) <= radiusKm;
-      }),
-    );
+  const { lon } = point;
+  const cities: City[] = [];
+  for (const band of loadCitiesByLatitude().slice(firstBand, lastBand + 1)) {
+    for (let index = 0; index < band.length; index++) {
+      const city = band[index];
+      const lonDelta = city.lon > lon ? city.lon - lon : lon - city.lon;
+      if (lonDelta > maxLonDelta && 360 - lonDelta > maxLonDelta) continue;
+      if (getDistanceKm(point, city) <= radiusKm) cities.push(city);
+    }
+  }
+  return cities;
 }
 
 function createSegments(points: readonly GeoPoint[]): Segment[] {
@@ -64,7 +71,8 @@ function createSegments(points: readonly GeoPoint[]): Segment[] {
       const end = step === stepCount ? to : interpolateGreatCircle(from, to, step / stepCount);
       const startVector = toUnitVector(start);
       const chord = subtractVectors(toUnitVector(end), startVector);
-      segments.push({ start, startVector, chord, startKm, lengthKm });
+      const squaredLength = getDotProduct(chord, chord);
+      segments.push({ start, startVector, chord, squaredLength, startKm, lengthKm });
       start = end;
       startKm += lengthKm;
     }
@@ -81,23 +89,24 @@ function groupSegments(segments: Segment[]): Segment[][] {
   return groups;
 }
 
-function findClosestApproach(city: City, segments: Segment[]): RouteCity {
+function findClosestApproach(city: City, segments: Segment[]): Approach {
   const cityVector = toUnitVector(city);
   let minSquaredDistance = Infinity;
   let distanceAlongRouteKm = 0;
-  for (const { startVector, chord, startKm, lengthKm } of segments) {
-    const offset = subtractVectors(cityVector, startVector);
-    const projection = getDotProduct(offset, chord);
-    const squaredLength = getDotProduct(chord, chord);
+  for (const { startVector, chord, squaredLength, startKm, lengthKm } of segments) {
+    const x = cityVector[0] - startVector[0];
+    const y = cityVector[1] - startVector[1];
+    const z = cityVector[2] - startVector[2];
+    const projection = x * chord[0] + y * chord[1] + z * chord[2];
     const fraction = projection <= 0 ? 0 : Math.min(1, projection / squaredLength);
     const squaredDistance =
-      getDotProduct(offset, offset) - 2 * fraction * projection + fraction ** 2 * squaredLength;
+      x * x + y * y + z * z - 2 * fraction * projection + fraction ** 2 * squaredLength;
     if (squaredDistance >= minSquaredDistance) continue;
     minSquaredDistance = squaredDistance;
     distanceAlongRouteKm = startKm + fraction * lengthKm;
   }
   const distanceFromRouteKm = Math.sqrt(Math.max(0, minSquaredDistance)) * EARTH_RADIUS_KM;
-  return { ...city, distanceAlongRouteKm, distanceFromRouteKm };
+  return { distanceAlongRouteKm, distanceFromRouteKm };
 }
 
 /** Each city within `maxDistanceKm` of the great circles through `points`, once, in route order. */
@@ -107,11 +116,16 @@ export function findCitiesNearRoute(
 ): RouteCity[] {
   const approaches = new Map<City, RouteCity>();
   groupSegments(createSegments(points)).forEach((segments) => {
-    const groupLengthKm = segments.reduce((sum, segment) => sum + segment.lengthKm, 0);
-    for (const city of findCitiesNearPoint(segments[0].start, groupLengthKm + maxDistanceKm)) {
+    const middle = segments[segments.length >> 1];
+    const last = segments[segments.length - 1];
+    const groupRadiusKm = Math.max(
+      middle.startKm - segments[0].startKm,
+      last.startKm + last.lengthKm - middle.startKm,
+    );
+    for (const city of findCitiesNearPoint(middle.start, groupRadiusKm + maxDistanceKm)) {
       const approach = findClosestApproach(city, segments);
       const limitKm = approaches.get(city)?.distanceFromRouteKm ?? maxDistanceKm;
-      if (approach.distanceFromRouteKm < limitKm) approaches.set(city, approach);
+      if (approach.distanceFromRouteKm < limitKm) approaches.set(city, { ...city, ...approach });
     }
   });
   return [...approaches.values()].sort((a, b) => a.distanceAlongRouteKm - b.distanceAlongRouteKm);

@@ -34,7 +34,8 @@ const CLOSING_DRIFT = 1.04;
 /** The point under the aircraft; between two legs, a point that moves to the next departure. */
 function getFocus({ legs }: FilmPlan, timeSec: number): Vector3 {
   const legIndex = findLegIndex(legs, timeSec);
-  const [leg, nextLeg] = [legs[legIndex], legs.at(legIndex + 1)];
+  const leg = legs[legIndex];
+  const nextLeg = legs.at(legIndex + 1);
   const { ground } = samplePath(leg.path, getLegProgress(leg, timeSec));
   if (!nextLeg || timeSec <= leg.endSec) return ground;
   return slerp(
@@ -47,7 +48,8 @@ function getFocus({ legs }: FilmPlan, timeSec: number): Vector3 {
 /** Climbs with the aircraft. The shorter the leg on screen, the less the camera descends at its ends. */
 function getPreferredAltitudeKm({ legs, isWide }: FilmPlan, timeSec: number): number {
   const legIndex = findLegIndex(legs, timeSec);
-  const [leg, nextLeg] = [legs[legIndex], legs.at(legIndex + 1)];
+  const leg = legs[legIndex];
+  const nextLeg = legs.at(legIndex + 1);
   const cruiseKm = leg.path.cruiseCameraAltitudeKm;
   if (isWide) return cruiseKm * 2.2;
   if (nextLeg && timeSec > leg.endSec) {
@@ -74,7 +76,7 @@ function buildTargets(plan: FilmPlan, focuses: readonly Vector3[]): Vector3[] {
   );
 }
 
-/** High enough at every moment to keep the aircraft in frame and the ground from racing past. */
+/** High enough at every moment to keep the aircraft in frame and limit the ground speed on screen. */
 function buildAltitudes(
   plan: FilmPlan,
   focuses: readonly Vector3[],
@@ -118,7 +120,7 @@ function buildPhotoWeights(keyframeCount: number, photoSpans: readonly TimeSpan[
   return smoothSeries(weights, 0.45 * KEYFRAME_RATE);
 }
 
-/** Blends into the overview. The target moves in step with the altitude, so the ground never races. */
+/** Blends into the overview. The target moves in step with the altitude, which limits the ground speed on screen. */
 function pullBackCamera(
   camera: Omit<CameraKeyframe, "ahead">,
   overview: CameraKeyframe,

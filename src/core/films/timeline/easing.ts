@@ -32,6 +32,7 @@ export function interpolateStops(
 ): number {
   let index = 1;
   while (index < stops.length - 1 && stops[index][0] < input) index++;
-  const [from, to] = [stops[index - 1], stops[index]];
+  const from = stops[index - 1];
+  const to = stops[index];
   return mix(from[1], to[1], smoothstep(from[0], to[0], input));
 }

@@ -15,7 +15,7 @@ import type { FilmScene } from "./film-scene";
 import { KEYFRAME_RATE, type FilmMotion, type PhotoSlot } from "./film-timeline";
 import { getAircraftBox, listAircraftPartBoxes } from "./scene-aircraft";
 
-export const MAX_LABEL_COUNT = 5;
+const MAX_LABEL_COUNT = 5;
 
 /** Also covers the movement between two keyframes. */
 const MARGIN_PX = 18;
@@ -68,7 +68,7 @@ function overlapsAircraft(occupancy: Occupancy, box: Box): boolean {
 }
 
 /** Whether a label fits in `box`, for a place at `point`. */
-export function hasRoom(occupancy: Occupancy, box: Box, point: ScreenPoint): boolean {
+export function canFitLabel(occupancy: Occupancy, box: Box, point: ScreenPoint): boolean {
   if (
     !point.isVisible ||
     Math.abs(point.x - FILM_WIDTH_PX / 2) > FILM_WIDTH_PX / 2 + MAX_OFFSCREEN_PX ||
@@ -88,7 +88,7 @@ export function hasRoom(occupancy: Occupancy, box: Box, point: ScreenPoint): boo
   );
 }
 
-export function occupy(occupancy: Occupancy, box: Box, point: ScreenPoint): void {
+export function reserveLabelBox(occupancy: Occupancy, box: Box, point: ScreenPoint): void {
   occupancy.boxes.push(box, toPointBox(point));
   occupancy.labelCount++;
 }

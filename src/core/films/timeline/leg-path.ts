@@ -151,7 +151,9 @@ export function buildLegPath(leg: ScheduledLeg, legCount: number): LegPath {
 export function samplePath({ samples }: LegPath, progress: number): PathSample {
   const index = progress * (samples.length - 1);
   const lowIndex = clamp(Math.floor(index), 0, samples.length - 2);
-  const [from, to, fraction] = [samples[lowIndex], samples[lowIndex + 1], index - lowIndex];
+  const from = samples[lowIndex];
+  const to = samples[lowIndex + 1];
+  const fraction = index - lowIndex;
   return {
     ground: normalizeVector(mixVectors(from.ground, to.ground, fraction)),
     direction: normalizeVector(mixVectors(from.direction, to.direction, fraction)),

@@ -6,7 +6,7 @@ import { MINUTE_MS } from "@/core/time/durations";
 import type { FilmFlight } from "./film-input";
 import { createSeries, findSeriesIndex, sampleSeries } from "./series";
 
-/** Also the budget for all legs of a film, because every vertex is projected in every frame. */
+/** Also the limit for all legs of a film together, because every vertex is projected in every frame. */
 export const MAX_VERTEX_COUNT = 400;
 
 const MIN_ROUTE_KM = 1;

@@ -12,7 +12,7 @@ import {
 } from "./film-timeline";
 import { getLabelBoxes } from "./label-boxes";
 import { getScreenBox, projectAnchor } from "./label-geometry";
-import { createOccupancy, hasRoom, occupy, type Occupancy } from "./label-occupancy";
+import { createOccupancy, canFitLabel, reserveLabelBox, type Occupancy } from "./label-occupancy";
 import { requestLabels, type LabelRequest } from "./label-requests";
 
 export const LABEL_FADE_SEC = 0.2;
@@ -46,8 +46,9 @@ function listRouteBoxes({ legs }: FilmMotion, { projection, legIndex }: FilmScen
     const stride = Math.ceil(trail.length / ROUTE_POINTS_PER_LEG);
     for (let index = 0; index < trail.length; index += stride) {
       const point = projectPosition(projection, trail[index].position);
+      if (!point.isVisible) continue;
       const box = toPointBox(point);
-      if (point.isVisible && doBoxesOverlap(box, SAFE_AREA)) boxes.push(box);
+      if (doBoxesOverlap(box, SAFE_AREA)) boxes.push(box);
     }
   }
   return boxes;
@@ -79,17 +80,19 @@ function isMisplaced({ kind }: LabelRequest, box: Box, point: ScreenPoint): bool
   return box.top < MIN_SEA_LABEL_TOP || point.x < 0 || point.x > FILM_WIDTH_PX;
 }
 
+/** Stops early once no run of `minSpan` can follow. */
 function findLongestRun(
   request: LabelRequest,
   relativeBox: Box,
   points: readonly ScreenPoint[],
   window: readonly Occupancy[],
+  minSpan: number,
 ): Run {
   let longest = { start: 0, end: 0 };
   let start = 0;
-  for (let index = 0; index < window.length && window.length - start > MIN_KEYFRAME_SPAN; index++) {
+  for (let index = 0; index < window.length && window.length - start > minSpan; index++) {
     const box = getScreenBox(relativeBox, points[index]);
-    if (isMisplaced(request, box, points[index]) || !hasRoom(window[index], box, points[index]))
+    if (isMisplaced(request, box, points[index]) || !canFitLabel(window[index], box, points[index]))
       start = index + 1;
     else if (index - start > longest.end - longest.start) longest = { start, end: index };
   }
@@ -110,10 +113,10 @@ function findPlacement(
       pointsByAnchor.get(option.anchor) ??
       window.map(({ scene }) => projectAnchor(option.anchor, scene));
     pointsByAnchor.set(option.anchor, points);
-    const run = findLongestRun(request, option.box, points, window);
     const requiredSpan: number = best
       ? best.end - best.start + PREFERENCE_KEYFRAME_COUNT
       : MIN_KEYFRAME_SPAN;
+    const run = findLongestRun(request, option.box, points, window, requiredSpan);
     if (run.end - run.start < requiredSpan) continue;
     best = { ...option, ...run };
     if (run.end - run.start >= sufficientSpan) break;
@@ -146,7 +149,7 @@ export function placeLabels(
     const { anchor, box, start, end } = placement;
     for (const occupancy of window.slice(start, end + 1)) {
       const point = projectAnchor(anchor, occupancy.scene);
-      occupy(occupancy, getScreenBox(box, point), point);
+      reserveLabelBox(occupancy, getScreenBox(box, point), point);
     }
     const [startSec, endSec] = [window[start].scene.timeSec, window[end].scene.timeSec];
     // A label on the last frame stays, instead of fading out.

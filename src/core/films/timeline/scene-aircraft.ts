@@ -37,16 +37,16 @@ const VIEW_ELEVATION_SINE = 0.64;
 const SWAY_BANK = 0.11;
 /** Ahead of and beside the centre, in aircraft lengths. */
 const AIRCRAFT_PART_OFFSETS = [
-  [0.42, 0],
-  [0.2, 0],
-  [0, 0],
-  [-0.2, 0],
-  [-0.42, 0.08],
-  [-0.42, -0.08],
-  [0.02, 0.22],
-  [0.02, -0.22],
-  [-0.1, 0.43],
-  [-0.1, -0.43],
+  { ahead: 0.42, aside: 0 },
+  { ahead: 0.2, aside: 0 },
+  { ahead: 0, aside: 0 },
+  { ahead: -0.2, aside: 0 },
+  { ahead: -0.42, aside: 0.08 },
+  { ahead: -0.42, aside: -0.08 },
+  { ahead: 0.02, aside: 0.22 },
+  { ahead: 0.02, aside: -0.22 },
+  { ahead: -0.1, aside: 0.43 },
+  { ahead: -0.1, aside: -0.43 },
 ];
 
 /** Whether the aircraft of `previous` turns round on the ground and flies on as that of `next`. */
@@ -66,7 +66,9 @@ function getChangeSec({ startSec, endSec }: FilmLeg): number {
 
 /** The aircraft shrinks away before a gap, before a change of model and at the end. */
 function getAircraftScale(motion: FilmMotion, legIndex: number, timeSec: number): number {
-  const [previous, leg, next] = [-1, 0, 1].map((offset) => motion.legs[legIndex + offset]);
+  const previous = motion.legs[legIndex - 1];
+  const leg = motion.legs[legIndex];
+  const next = motion.legs[legIndex + 1];
   const changeSec = getChangeSec(leg);
   const isPresentAtStart = !previous || isTurnaround(motion, previous, leg);
   const startScale = isPresentAtStart ? 1 : smoothstep(0, changeSec, timeSec - leg.startSec);
@@ -81,7 +83,8 @@ function getAircraftScale(motion: FilmMotion, legIndex: number, timeSec: number)
 function getPivotAngle(motion: FilmMotion, legIndex: number, timeSec: number): number {
   const isFirstHalf = getLegProgress(motion.legs[legIndex], timeSec) < 0.5;
   const nextIndex = isFirstHalf ? legIndex : legIndex + 1;
-  const [previous, next] = [motion.legs[nextIndex - 1], motion.legs[nextIndex]];
+  const previous = motion.legs[nextIndex - 1];
+  const next = motion.legs[nextIndex];
   if (!isTurnaround(motion, previous, next)) return 0;
   const { ground, direction } = next.path.samples[0];
   const turn = getTurnAngle(ground, samplePath(previous.path, 1).direction, direction);
@@ -149,10 +152,12 @@ export function getSceneAircraft(
 /** Bounds the nose, the fin and the wingtips of every model. */
 export function getAircraftBox({ center, lengthPx, forward, up }: SceneAircraft): Box {
   const wing = scaleVector(getCrossProduct(forward, up), 0.55);
-  const [halfWidth, halfHeight] = [0, 1].map((axis) => {
+  function getHalfExtentPx(axis: number): number {
     const fuselage = Math.abs(forward[axis]) * 0.5 + Math.abs(up[axis]) * 0.12;
     return lengthPx * Math.max(fuselage, Math.abs(wing[axis]) + Math.abs(forward[axis]) * 0.15);
-  });
+  }
+  const halfWidth = getHalfExtentPx(0);
+  const halfHeight = getHalfExtentPx(1);
   return {
     left: center.x - halfWidth,
     top: center.y - halfHeight,
@@ -166,7 +171,7 @@ export function listAircraftPartBoxes({ center, lengthPx, forward, up }: SceneAi
   const wing = getCrossProduct(forward, up);
   const radius = lengthPx * 0.11;
   const square = { left: -radius, top: -radius, right: radius, bottom: radius };
-  return AIRCRAFT_PART_OFFSETS.map(([ahead, aside]) =>
+  return AIRCRAFT_PART_OFFSETS.map(({ ahead, aside }) =>
     translateBox(
       square,
       center.x + lengthPx * (forward[0] * ahead + wing[0] * aside),

@@ -4,7 +4,7 @@ import { clamp, mix } from "./easing";
 
 /**
  * Gaussian filter with a standard deviation of `sigma` samples. `edge` extends the series beyond its
- * ends: "hold" repeats the end value, and "pin" mirrors the series through it, so the ends stay put.
+ * ends: "hold" repeats the end value, and "pin" mirrors the series through it, so the ends keep their values.
  */
 export function smoothSeries(
   values: readonly number[],
@@ -25,11 +25,15 @@ export function smoothSeries(
     const end = values[endIndex];
     padded.push(edge === "hold" ? end : 2 * end - values[2 * endIndex - index]);
   }
-  return values.map((_, index) => {
-    let sum = 0;
-    for (let tap = 0; tap < weights.length; tap++) sum += weights[tap] * padded[index + tap];
-    return sum / weightSum;
-  });
+  const smoothed: number[] = [];
+  for (let center = radius; center <= lastIndex + radius; center++) {
+    let sum = weights[radius] * padded[center];
+    for (let offset = 1; offset <= radius; offset++) {
+      sum += weights[radius + offset] * (padded[center - offset] + padded[center + offset]);
+    }
+    smoothed.push(sum / weightSum);
+  }
+  return smoothed;
 }
 
 export function smoothUnitVectors(

@@ -1,13 +1,6 @@
-import {
-  addVectors,
-  getCrossProduct,
-  getDotProduct,
-  getVectorLength,
-  normalizeVector,
-  scaleVector,
-  subtractVectors,
-  type Vector3,
-} from "@/core/geo/vector";
+import { getCrossProduct, getDotProduct, normalizeVector, type Vector3 } from "@/core/geo/vector";
+
+// Components are written out, because an interpreter pays for every call and intermediate array.
 
 export const NORTH_POLE: Vector3 = [0, 0, 1];
 
@@ -26,14 +19,25 @@ export function getAngle(a: Vector3, b: Vector3): number {
 
 /** The unit vector along the ground at `up` toward `vector`; an arbitrary one if they are parallel. */
 export function getTangent(up: Vector3, vector: Vector3): Vector3 {
-  const tangent = subtractVectors(vector, scaleVector(up, getDotProduct(vector, up)));
-  if (getVectorLength(tangent) > 1e-12) return normalizeVector(tangent);
+  const height = getDotProduct(vector, up);
+  const tangent: Vector3 = [
+    vector[0] - up[0] * height,
+    vector[1] - up[1] * height,
+    vector[2] - up[2] * height,
+  ];
+  if (getDotProduct(tangent, tangent) > 1e-24) return normalizeVector(tangent);
   return normalizeVector(getCrossProduct(up, Math.abs(up[2]) < 0.9 ? NORTH_POLE : [1, 0, 0]));
 }
 
 /** The point `angle` radians from `from` along the great circle in the direction of `tangent`. */
 export function moveAlong(from: Vector3, tangent: Vector3, angle: number): Vector3 {
-  return addVectors(scaleVector(from, Math.cos(angle)), scaleVector(tangent, Math.sin(angle)));
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  return [
+    from[0] * cosine + tangent[0] * sine,
+    from[1] * cosine + tangent[1] * sine,
+    from[2] * cosine + tangent[2] * sine,
+  ];
 }
 
 export function slerp(from: Vector3, to: Vector3, fraction: number): Vector3 {

@@ -12,7 +12,7 @@ const MAX_SUN_DEG_PER_SEC = 170;
 const SMOOTHING_SEC = 0.2;
 
 /** An afternoon sun to the camera's left, which leaves a crescent of night on the whole Earth. */
-function getFlatteringSun({ target, ahead }: CameraKeyframe): Vector3 {
+function getDefaultSunDirection({ target, ahead }: CameraKeyframe): Vector3 {
   return moveAlong(
     target,
     turnTangent(target, ahead, -100 * RADIANS_PER_DEGREE),
@@ -35,7 +35,7 @@ export function buildSunTrack(
     const leg =
       timeSec > legs[legIndex].endSec ? (legs.at(legIndex + 1) ?? legs[legIndex]) : legs[legIndex];
     const epochMs = isWide ? null : getPathTime(leg.path, getLegProgress(leg, timeSec));
-    return epochMs === null ? getFlatteringSun(camera) : getSunDirection(epochMs);
+    return epochMs === null ? getDefaultSunDirection(camera) : getSunDirection(epochMs);
   });
   const maxAngle = (MAX_SUN_DEG_PER_SEC * RADIANS_PER_DEGREE) / KEYFRAME_RATE;
   return smoothUnitVectors(limitAngularSpeed(directions, maxAngle), SMOOTHING_SEC * KEYFRAME_RATE);
