@@ -19,7 +19,7 @@ import { createTestServices } from "./services";
 type FollowingContext = Awaited<ReturnType<typeof setUpFollowing>>;
 
 /** 10:55 in Frankfurt. */
-export const DEPARTURE_MS = Date.parse("2025-03-02T09:55:00Z");
+const DEPARTURE_MS = Date.parse("2025-03-02T09:55:00Z");
 export const DURATION_MIN = 530;
 export const LOOKUP_ID = "LH400_2025-03-02_FRA";
 export const LABRADOR_SEA = { lat: 57, lon: -55 };

@@ -23,7 +23,7 @@ export interface MediaRow {
 
 const PAGE_SIZE = 1000;
 
-export function getMediaPaths({ localUri, thumbnailUri }: MediaRow): string[] {
+function getMediaPaths({ localUri, thumbnailUri }: MediaRow): string[] {
   return [localUri, thumbnailUri ?? null].filter((path) => path !== null);
 }
 

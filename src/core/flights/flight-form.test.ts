@@ -32,7 +32,7 @@ async function editFlight(sample, ...edits) {
   return getFlight(services.database, flightId);
 }
 
-function evaluate(changes) {
+function evaluateChanges(changes) {
   const airports = {
     departureAirport: getSampleAirport("LHR"),
     arrivalAirport: getSampleAirport("CDG"),
@@ -52,11 +52,14 @@ test.each([
   [{ date: "1987-07", departureTime: "10:00" }, { date: "exact_date_required" }],
   [{ flightNumber: "400" }, { flightNumber: "invalid_flight_number" }],
 ])("refuses %j", (changes, errors) => {
-  expect(evaluate(changes)).toMatchObject({ errors, input: null });
+  expect(evaluateChanges(changes)).toMatchObject({ errors, input: null });
 });
 
 test("stores blank optional fields as null", () => {
-  expect(evaluate({ airline: "  " }).input).toMatchObject({ airline: null, flightNumber: null });
+  expect(evaluateChanges({ airline: "  " }).input).toMatchObject({
+    airline: null,
+    flightNumber: null,
+  });
 });
 
 test("infers the arrival day again when the arrival time changes", async () => {

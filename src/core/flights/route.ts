@@ -2,10 +2,13 @@ import type { GeoPoint, RouteVertex, TrackPoint } from "@/core/geo/geo-point";
 import { getDistanceKm } from "@/core/geo/great-circle";
 import { findSignificantIndices } from "@/core/geo/simplify-track";
 
-/** A track that ends farther than this from its airport is extended to it. */
 const AIRPORT_RADIUS_KM = 10;
 /** A segment longer than this is a gap in reception. */
 const GAP_KM = 200;
+
+export function isAtAirport(point: GeoPoint, airport: GeoPoint): boolean {
+  return getDistanceKm(point, airport) <= AIRPORT_RADIUS_KM;
+}
 
 function toVertex({ lat, lon }: GeoPoint, isBridged: boolean): RouteVertex {
   return { lat, lon, altM: null, t: null, isBridged };
@@ -16,7 +19,7 @@ export function buildGreatCircleRoute(departure: GeoPoint, arrival: GeoPoint): R
 }
 
 /** The observed points as vertices, with the gaps between them marked. */
-export function markTrackGaps(track: readonly TrackPoint[]): RouteVertex[] {
+function markTrackGaps(track: readonly TrackPoint[]): RouteVertex[] {
   return track.map(({ lat, lon, altM, t }, index) => ({
     lat,
     lon,
@@ -33,11 +36,11 @@ export function buildTrackedRoute(
   arrival: GeoPoint,
 ): RouteVertex[] {
   const vertices = markTrackGaps(track);
-  if (getDistanceKm(departure, track[0]) > AIRPORT_RADIUS_KM) {
+  if (!isAtAirport(track[0], departure)) {
     vertices[0].isBridged = true;
     vertices.unshift(toVertex(departure, false));
   }
-  if (getDistanceKm(track[track.length - 1], arrival) > AIRPORT_RADIUS_KM) {
+  if (!isAtAirport(track[track.length - 1], arrival)) {
     vertices.push(toVertex(arrival, true));
   }
   return vertices;

@@ -6,7 +6,7 @@ import { buildSampleFlight, getSampleAirport } from "@dev/sample-flights";
 import { evaluateFlightForm, getFormValues } from "./flight-form";
 import { resolveSchedule } from "./schedule";
 
-function resolve(route: string, departure: string, arrivalTime: string, options = {}) {
+function resolveRouteSchedule(route: string, departure: string, arrivalTime: string, options = {}) {
   const [departureAirport, arrivalAirport] = route.split("-").map(getSampleAirport);
   const [date, departureTime] = departure.split("T");
   return resolveSchedule({
@@ -85,7 +85,7 @@ test.each([
 ])(
   "resolves a flight that %s",
   (_name, route, departure, arrivalTime, departureUtc, arrivalDayOffset, durationMin) => {
-    expect(resolve(route, departure, arrivalTime)).toMatchObject({
+    expect(resolveRouteSchedule(route, departure, arrivalTime)).toMatchObject({
       schedDep: `${departureUtc}:00.000Z`,
       arrivalDayOffset,
       durationMin,
@@ -94,28 +94,29 @@ test.each([
 );
 
 test("rejects an arrival that looks later on the clock but is earlier", () => {
-  expect(() => resolve("LHR-CDG", "2026-03-03T10:00", "10:30")).toThrow(
+  expect(() => resolveRouteSchedule("LHR-CDG", "2026-03-03T10:00", "10:30")).toThrow(
     expect.objectContaining({ code: "arrival_not_after_departure" }),
   );
 });
 
 test("rejects a date that does not exist", () => {
-  expect(() => resolve("LHR-CDG", "2025-02-30T10:00", "12:30")).toThrow(
+  expect(() => resolveRouteSchedule("LHR-CDG", "2025-02-30T10:00", "12:30")).toThrow(
     expect.objectContaining({ code: "invalid_local_time" }),
   );
 });
 
 test("uses a chosen day offset instead of the inferred one", () => {
-  expect(resolve("FRA-LAX", "2026-04-07T10:40", "13:10").durationMin).toBe(690);
-  expect(resolve("FRA-LAX", "2026-04-07T10:40", "13:10", { arrivalDayOffset: 1 }).durationMin).toBe(
-    2130,
-  );
+  expect(resolveRouteSchedule("FRA-LAX", "2026-04-07T10:40", "13:10").durationMin).toBe(690);
+  expect(
+    resolveRouteSchedule("FRA-LAX", "2026-04-07T10:40", "13:10", { arrivalDayOffset: 1 })
+      .durationMin,
+  ).toBe(2130);
 });
 
 describe.each(["UTC", "America/Los_Angeles", "Europe/Rome"])("on a device in %s", (deviceZone) => {
   test("moves a nonexistent time forward", () => {
     vi.stubEnv("TZ", deviceZone);
-    expect(resolve("CPH-LHR", "2024-03-31T02:30", "04:30")).toMatchObject({
+    expect(resolveRouteSchedule("CPH-LHR", "2024-03-31T02:30", "04:30")).toMatchObject({
       schedDep: "2024-03-31T01:30:00.000Z",
       durationMin: 120,
       departure: { shiftedTime: "03:30" },
@@ -124,7 +125,7 @@ describe.each(["UTC", "America/Los_Angeles", "Europe/Rome"])("on a device in %s"
 
   test("takes the first occurrence of an ambiguous time", () => {
     vi.stubEnv("TZ", deviceZone);
-    expect(resolve("LAX-DFW", "2024-11-03T01:30", "06:30")).toMatchObject({
+    expect(resolveRouteSchedule("LAX-DFW", "2024-11-03T01:30", "06:30")).toMatchObject({
       schedDep: "2024-11-03T08:30:00.000Z",
       durationMin: 240,
     });
@@ -132,12 +133,12 @@ describe.each(["UTC", "America/Los_Angeles", "Europe/Rome"])("on a device in %s"
 });
 
 test("takes the second occurrence of an ambiguous time on request", () => {
-  expect(resolve("LAX-DFW", "2024-11-03T01:30", "06:30", { departureOccurrence: 1 })).toMatchObject(
-    {
-      schedDep: "2024-11-03T09:30:00.000Z",
-      durationMin: 180,
-    },
-  );
+  expect(
+    resolveRouteSchedule("LAX-DFW", "2024-11-03T01:30", "06:30", { departureOccurrence: 1 }),
+  ).toMatchObject({
+    schedDep: "2024-11-03T09:30:00.000Z",
+    durationMin: 180,
+  });
 });
 
 test("recovers the duration of a typical flight from its local times", () => {

@@ -1,10 +1,11 @@
 import { getAirportCode } from "@/core/airports/airport";
+import { isAtAirport } from "@/core/flights/route";
 import { describePosition } from "@/core/places/describe-position";
 import { MINUTE_MS } from "@/core/time/durations";
 import { getDayDifference, toLocalTime } from "@/core/time/local-time";
 import type { ActivityContent } from "@/services/lock-screen";
 
-import { isAtAirport, LIVE_MAX_AGE_MS } from "./flight-position";
+import { LIVE_MAX_AGE_MS } from "./flight-position";
 import type { FollowView } from "./follow-view";
 
 /** An activity that starts after its stale date shows nothing. */

@@ -12,7 +12,6 @@ import type { FollowStatus } from "@/services/push-channel";
 import type { FollowTimes } from "./follow-times";
 
 export const LIVE_MAX_AGE_MS = 15 * MINUTE_MS;
-const AIRPORT_RADIUS_KM = 10;
 
 export interface FlightPosition extends GeoPoint, Pick<FollowStatus, "phase" | "source"> {
   headingDeg: number;
@@ -25,10 +24,6 @@ interface PositionInput {
   route: readonly GeoPoint[];
   times: FollowTimes;
   status: FollowStatus | null;
-}
-
-export function isAtAirport(point: GeoPoint, airport: GeoPoint): boolean {
-  return getDistanceKm(point, airport) <= AIRPORT_RADIUS_KM;
 }
 
 export function getPhaseByTime(times: FollowTimes, nowMs: number): FollowStatus["phase"] {

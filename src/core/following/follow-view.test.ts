@@ -29,12 +29,12 @@ function buildInput(follow: Partial<Follow> = {}, sample: SampleFlight = {}): Fo
   };
 }
 
-function deriveAt(minute: number, input = buildInput()) {
+function deriveViewAt(minute: number, input = buildInput()) {
   return deriveFollowView(input, toEpochMs(minute));
 }
 
 function buildContentAt(minute: number, input = buildInput()) {
-  return buildActivityContent(deriveAt(minute, input), toEpochMs(minute));
+  return buildActivityContent(deriveViewAt(minute, input), toEpochMs(minute));
 }
 
 describe("start and end", () => {
@@ -44,16 +44,16 @@ describe("start and end", () => {
     [30, true],
     [31, false],
   ])("at minute %i the automatic start is %s", (minute, expected) => {
-    expect(deriveAt(minute).isShown).toBe(expected);
+    expect(deriveViewAt(minute).isShown).toBe(expected);
   });
 
   test("nothing is shown with the setting off", () => {
     const input = { ...buildInput({ state: "active" }), settings: { lockScreenEnabled: false } };
-    expect(deriveAt(0, input).isShown).toBe(false);
+    expect(deriveViewAt(0, input).isShown).toBe(false);
   });
 
   test("a stopped flight does not start by itself", () => {
-    expect(deriveAt(0, buildInput({ state: "stopped" })).isShown).toBe(false);
+    expect(deriveViewAt(0, buildInput({ state: "stopped" })).isShown).toBe(false);
   });
 
   test("a 00:10 departure starts at 23:40 the day before", () => {
@@ -64,25 +64,28 @@ describe("start and end", () => {
   });
 
   test("the Follow button works until arrival", () => {
-    expect(deriveAt(DURATION_MIN - 1).canStart).toBe(true);
-    expect(deriveAt(DURATION_MIN).canStart).toBe(false);
+    expect(deriveViewAt(DURATION_MIN - 1).canStart).toBe(true);
+    expect(deriveViewAt(DURATION_MIN).canStart).toBe(false);
   });
 
   test("following ends 30 minutes after arrival", () => {
     const input = buildInput({ state: "active" });
-    expect(deriveAt(DURATION_MIN + 29, input).isShown).toBe(true);
-    expect(deriveAt(DURATION_MIN + 30, input)).toBeNull();
+    expect(deriveViewAt(DURATION_MIN + 29, input).isShown).toBe(true);
+    expect(deriveViewAt(DURATION_MIN + 30, input)).toBeNull();
   });
 
   test("a flight without times cannot be followed", () => {
-    expect(deriveAt(0, buildInput({}, { schedDep: null, schedArr: null }))).toBeNull();
+    expect(deriveViewAt(0, buildInput({}, { schedDep: null, schedArr: null }))).toBeNull();
   });
 
   test("a cancellation stays for 30 minutes", () => {
     const lastStatus = buildStatus(-10, { phase: "cancelled", source: "estimate" });
     const input = buildInput({ state: "active", lastStatus });
-    expect(deriveAt(19, input)).toMatchObject({ isShown: true, position: { phase: "cancelled" } });
-    expect(deriveAt(20, input)).toBeNull();
+    expect(deriveViewAt(19, input)).toMatchObject({
+      isShown: true,
+      position: { phase: "cancelled" },
+    });
+    expect(deriveViewAt(20, input)).toBeNull();
   });
 });
 
@@ -105,17 +108,17 @@ describe("a two-hour delay", () => {
   });
 
   test("extends the automatic start", () => {
-    expect(deriveAt(150, buildInput({ lastStatus })).isShown).toBe(true);
+    expect(deriveViewAt(150, buildInput({ lastStatus })).isShown).toBe(true);
   });
 
   test("postpones the end", () => {
     const input = buildInput({ state: "active", lastStatus });
-    expect(deriveAt(DURATION_MIN + 149, input).isShown).toBe(true);
+    expect(deriveViewAt(DURATION_MIN + 149, input).isShown).toBe(true);
   });
 
   test("moves the arrival when only the actual departure is known", () => {
     const input = buildInput({}, { actualDep: toInstant(120) });
-    expect(deriveAt(130, input).times.arrivalAtMs).toBe(toEpochMs(DURATION_MIN + 120));
+    expect(deriveViewAt(130, input).times.arrivalAtMs).toBe(toEpochMs(DURATION_MIN + 120));
   });
 });
 
@@ -124,7 +127,7 @@ describe("position", () => {
     const input = buildInput();
     fc.assert(
       fc.property(fc.integer({ min: 0, max: DURATION_MIN }), (minute) => {
-        const coveredKm = getDistanceKm(input.route[0], deriveAt(minute, input).position);
+        const coveredKm = getDistanceKm(input.route[0], deriveViewAt(minute, input).position);
         expect(coveredKm / input.flight.distanceKm).toBeCloseTo(minute / DURATION_MIN, 5);
       }),
     );
@@ -136,13 +139,13 @@ describe("position", () => {
       { lat: 0, lon: 10 },
       { lat: 30, lon: 10 },
     ];
-    const { position } = deriveAt(DURATION_MIN / 2, { ...buildInput(), route });
+    const { position } = deriveViewAt(DURATION_MIN / 2, { ...buildInput(), route });
     expect([position.lat, position.lon]).toEqual([expect.closeTo(10), expect.closeTo(10)]);
   });
 
   test("a same-airport flight is estimated at its airport", () => {
     const input = buildInput({}, { route: "FRA-FRA" });
-    expect(getDistanceKm(deriveAt(20, input).position, input.route[0])).toBe(0);
+    expect(getDistanceKm(deriveViewAt(20, input).position, input.route[0])).toBe(0);
   });
 
   test.each([
@@ -150,16 +153,16 @@ describe("position", () => {
     [15, "estimate"],
   ])("a live position that is %i minutes old has source %s", (ageMin, expected) => {
     const input = buildInput({ lastStatus: buildStatus(300) });
-    expect(deriveAt(300 + ageMin, input).position.source).toBe(expected);
+    expect(deriveViewAt(300 + ageMin, input).position.source).toBe(expected);
   });
 
   test("the server's own estimate is never labelled live", () => {
     const input = buildInput({ lastStatus: buildStatus(300, { source: "estimate" }) });
-    expect(deriveAt(300, input).position.source).toBe("estimate");
+    expect(deriveViewAt(300, input).position.source).toBe("estimate");
   });
 
   test("an estimate continues from the last live position", () => {
-    const { position } = deriveAt(315, buildInput({ lastStatus: buildStatus(300) }));
+    const { position } = deriveViewAt(315, buildInput({ lastStatus: buildStatus(300) }));
     expect(getDistanceKm(position, LABRADOR_SEA)).toBeLessThan(200);
   });
 });

@@ -66,7 +66,7 @@ export function deriveFollowView(input: FollowInput, nowMs: number): FollowView 
   };
 }
 
-/** Hides each leg that has landed once another one is ready to take its place. */
+/** Hides each leg that has landed once another one is ready to replace it. */
 export function replaceLandedLegs(views: FollowView[]): FollowView[] {
   const hasNextLeg = views.some((view) => view.isShown && view.canStart);
   return views.map((view) =>

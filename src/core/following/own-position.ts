@@ -1,16 +1,17 @@
+import { isAtAirport } from "@/core/flights/route";
 import type { GeoPoint } from "@/core/geo/geo-point";
 import { getDistanceKm } from "@/core/geo/great-circle";
+import { FLYING_SPEED_MPS } from "@/core/recording/landing";
 import { findActiveRecording, getLatestPoint } from "@/core/recording/read-recordings";
 import { HOUR_MS, MINUTE_MS } from "@/core/time/durations";
 import { toIsoInstant } from "@/core/time/local-time";
 import type { FollowStatus } from "@/services/push-channel";
 import type { Services } from "@/services/services";
 
-import { getPhaseByTime, isAtAirport } from "./flight-position";
+import { getPhaseByTime } from "./flight-position";
 import type { FollowView } from "./follow-view";
 import { findFollowView, saveFollowStatus } from "./follows";
 
-const MIN_FLYING_SPEED_MPS = 50;
 /** With a strong tailwind. Only an arrival time that even this speed cannot meet is corrected. */
 const MAX_GROUND_SPEED_KM_PER_MS = 1200 / HOUR_MS;
 const MIN_APPROACH_DURATION_MS = 5 * MINUTE_MS;
@@ -48,7 +49,7 @@ export function saveOwnPosition(services: Pick<Services, "database" | "clock">):
   const { lastStatus } = view.follow;
   if (lastStatus?.source === "live" && Date.parse(lastStatus.at) >= point.t) return;
 
-  const fix = { ...point, isFlying: (recording.lastFix?.speedMps ?? 0) >= MIN_FLYING_SPEED_MPS };
+  const fix = { ...point, isFlying: (recording.lastFix?.speedMps ?? 0) >= FLYING_SPEED_MPS };
   const phase = getObservedPhase(view, fix);
   const arrivalAtMs = getObservedArrivalMs(view, fix, phase);
   const status: FollowStatus = {

@@ -32,7 +32,7 @@ export function readCsvRecords(
     newline: "\n",
     step({ data, errors, meta }, parser) {
       const sourceLines = source.slice(offset, meta.cursor).split("\n");
-      // An unescaped quote, which OpenFlights writes, makes one cell swallow the rows after it.
+      // An unescaped quote, which OpenFlights writes, extends one cell over the rows after it.
       const rows =
         errors.length === 0
           ? [data]

@@ -3,7 +3,7 @@ import { getDistanceKm } from "@/core/geo/great-circle";
 import { SECOND_MS } from "@/core/time/durations";
 import type { LocationFix } from "@/services/location-provider";
 
-export const MAX_ACCURACY_M = 100;
+const MAX_ACCURACY_M = 100;
 export const MAX_SPEED_MPS = 500;
 const MIN_INTERVAL_MS = 5 * SECOND_MS;
 const MIN_DISTANCE_KM = 0.2;

@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from "@/core/time/durations";
 
 import { getSpeedMps, MAX_SPEED_MPS, type RecordedPoint } from "./fix-filter";
 
-const FLYING_SPEED_MPS = 50;
+export const FLYING_SPEED_MPS = 50;
 const FLYING_DURATION_MS = 5 * MINUTE_MS;
 const GROUND_SPEED_MPS = 15;
 const GROUND_DURATION_MS = 15 * MINUTE_MS;

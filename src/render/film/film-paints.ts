@@ -44,13 +44,13 @@ function createBridgePaint(): SkPaint {
 
 export function createFilmPaints(): FilmPaints {
   return {
-    ...mapValues(PLAIN_PAINTS, createPaint),
-    ...mapValues(RIBBON_PAINTS, createRibbonPaint),
+    ...createPaintsByName(PLAIN_PAINTS, createPaint),
+    ...createPaintsByName(RIBBON_PAINTS, createRibbonPaint),
     bridge: createBridgePaint(),
   };
 }
 
-function mapValues<Name extends string, Style>(
+function createPaintsByName<Name extends string, Style>(
   styles: Record<Name, Style>,
   create: (style: Style) => SkPaint,
 ): Record<Name, SkPaint> {
