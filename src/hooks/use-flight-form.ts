@@ -27,6 +27,8 @@ interface FlightFormState {
   values: FlightFormValues;
   errors: FlightFormErrors;
   schedule: FormSchedule;
+  /** Save has been pressed at least once. */
+  isSubmitted: boolean;
   isSaving: boolean;
   changeValues: (changes: Partial<FlightFormValues>) => void;
   submit: () => void;
@@ -53,6 +55,7 @@ export function useFlightForm({
   const save = useAction(() => form.handleSubmit());
   const { values, isDirty, submissionAttempts } = useStore(form.store, (state) => state);
   const { errors, schedule } = evaluateFlightForm(values, flight);
+  const isSubmitted = submissionAttempts > 0;
 
   useDiscardGuard(isDirty && savedFlightId === null);
   // An effect, so that the guard is lifted before the screen closes.
@@ -70,8 +73,9 @@ export function useFlightForm({
   return {
     values,
     // Missing values are pointed out after Save; contradictory times at once.
-    errors: submissionAttempts > 0 ? errors : (schedule.errors ?? {}),
+    errors: isSubmitted ? errors : (schedule.errors ?? {}),
     schedule,
+    isSubmitted,
     isSaving: save.isPending || savedFlightId !== null,
     changeValues,
     submit: save.run,

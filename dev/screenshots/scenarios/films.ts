@@ -118,3 +118,37 @@ export const longJourney: Scenario = async (app, capture) => {
   await app.page.getByRole("textbox").fill("atlantis");
   await capture("journey-search-no-match");
 };
+
+export const failures: Scenario = async (app, capture) => {
+  const flightId = await app.openFlight(TRANSATLANTIC_FLIGHT);
+  await app.page.route(
+    /DMSerifDisplay_400Regular_Italic/,
+    (route) => route.fulfill({ body: "damaged" }),
+    { times: 1 },
+  );
+  await app.pressButton("Make Film");
+  await app.page.getByText("The preview couldn’t load").waitFor();
+  await capture("film-composer-no-preview");
+  await app.setCondition("encoder", "failing");
+  await app.pressButton("Render");
+  await capture("film-render-failed");
+  await app.goBack();
+
+  const filmId = await app.runAction<string>("addFilm", [flightId]);
+  await app.page.evaluate(
+    (path) => overwing.services.fileStore.writeBytes(path, new Uint8Array(16)),
+    `films/${filmId}.mp4`,
+  );
+  // expo-video's web player does not handle the rejection of play() on a damaged file.
+  await app.page.evaluate(() =>
+    addEventListener("unhandledrejection", (event) => {
+      if (event.reason?.name === "NotSupportedError") event.preventDefault();
+    }),
+  );
+  await app.navigate(`/films/${filmId}`);
+  await app.page.getByText("can’t be played").waitFor();
+  await capture("film-player-damaged");
+  await app.goBack();
+  await app.goBack();
+  await capture("flights-film-thumbnail", { isMain: true });
+};

@@ -32,7 +32,8 @@ export const addByAirport: Scenario = async (app, capture) => {
   });
   await capture("add-airport", { isMain: true });
   await app.page.getByRole("radio", { name: "Same" }).click();
-  await capture("add-airport-error");
+  await app.pressButton("Save");
+  await capture("add-airport-error", { isMain: true });
   await app.page.getByRole("radio", { name: "+2" }).click();
   await app.pressButton("Save");
   await capture("add-airport-long-flight-question");
@@ -61,6 +62,7 @@ export const detail: Scenario = async (app, capture) => {
   await app.pressButton("Edit");
   await app.page.getByLabel("Flight number").fill("400");
   await app.pressButton("Save");
+  await app.page.getByText("like LH400").scrollIntoViewIfNeeded();
   await capture("flight-edit-error");
   await app.pressButton("Cancel");
   await capture("flight-edit-discard-question");
@@ -85,4 +87,72 @@ export const settings: Scenario = async (app, capture) => {
   await capture("settings-credits");
   await app.navigate("/settings/privacy");
   await capture("settings-privacy");
+};
+
+export const saveQuestions: Scenario = async (app, capture) => {
+  await app.addFlight();
+  await app.navigate("/add/airport");
+  await capture("add-airport-recent");
+  await app.page.getByLabel("Departure airport").fill("zzzzz");
+  await capture("add-airport-no-match");
+  await app.pressButton(/^From/);
+  await app.pressButton("Save");
+  await capture("add-airport-missing-airports");
+  await app.pressButton(/^From/);
+  await fillFlightForm(app, {
+    from: "FRA",
+    to: "JFK",
+    date: "2025-03-02",
+    departs: "10:55",
+    arrives: "13:45",
+  });
+  await app.pressButton("Save");
+  await capture("add-airport-duplicate-question");
+  await app.answerDialog("Cancel");
+  await app.pressButton(/^To/);
+  await app.pressButton(/^FRA/);
+  await app.pressButton("Save");
+  await capture("add-airport-same-airport-question");
+};
+
+export const twelveHourClockAndMiles: Scenario = async (app, capture) => {
+  // In a browser expo-localization reads the hour cycle here, and reports no measurement system.
+  await app.page.evaluate(() => {
+    const { prototype } = Intl.DateTimeFormat;
+    const { resolvedOptions } = prototype;
+    prototype.resolvedOptions = function () {
+      return { hourCycle: "h12", ...resolvedOptions.call(this) };
+    };
+  });
+  await app.pressButton("Settings");
+  await app.page.getByRole("radio", { name: "Miles" }).click();
+  await app.goBack();
+  await app.runAction("addSampleFlights");
+  await capture("flights-us", { isMain: true });
+  await app.openFlight({
+    route: "JFK-LHR",
+    departure: "2025-03-09T22:30",
+    flightNumber: "BA178",
+    actualDep: "2025-03-10T02:52:00.000Z",
+    actualArr: "2025-03-10T10:18:00.000Z",
+  });
+  await capture("flight-detail-us", { isMain: true });
+  await app.pressButton("Edit");
+  await capture("flight-edit-us", { isMain: true });
+};
+
+export const storageFailure: Scenario = async (app, capture) => {
+  await app.page.evaluate(() => {
+    // React reports every error that a boundary catches, and this one is intended.
+    const { error: logError } = console;
+    console.error = (...values) => {
+      if (!values.join().includes("Simulated storage failure")) logError(...values);
+    };
+    overwing.services.database.select = () => {
+      throw new Error("Simulated storage failure");
+    };
+  });
+  await app.pressButton("Settings");
+  await app.page.getByText("Something went wrong").waitFor();
+  await capture("error");
 };

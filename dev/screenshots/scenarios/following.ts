@@ -67,7 +67,7 @@ export const flightInProgress: Scenario = async (app, capture) => {
   await capture("follow-off");
   await app.pressButton("Follow on Lock Screen");
   await capture("follow-question");
-  await app.answerDialog("Turn On");
+  await app.answerDialog("Turn on");
   await app.runAction("emitStatus", { flightId, arrivalAt: "2027-03-02T19:10:00Z" });
   await capture("follow-live", { isMain: true });
 };

@@ -44,3 +44,22 @@ export const noRegistrations: Scenario = async (app, capture) => {
   await app.page.getByText("No free registrations left").scrollIntoViewIfNeeded();
   await capture("leg-preview-no-registrations");
 };
+
+export const laterPath: Scenario = async (app, capture) => {
+  const query = { flightNumber: "LH400", date: "2025-03-02" };
+  await app.navigate(`/flights/${await app.runAction<string>("lookUpFlight", query)}`);
+  await app.pressButton(/^Get flown path/);
+  await capture("flown-path-question");
+  await app.answerDialog("Cancel");
+  await app.setCondition("network", "offline");
+  await app.pressButton(/^Get flown path/);
+  await capture("flown-path-offline");
+  await app.setCondition("network", "online");
+  await app.pressButton(/^Get flown path/);
+  await app.answerDialog("Save path");
+  await app.pressButton("Edit");
+  await app.pressButton("Swap airports");
+  await app.pressButton("Clear times");
+  await app.pressButton("Save");
+  await capture("flight-edit-remove-path-question");
+};

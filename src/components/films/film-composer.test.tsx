@@ -78,7 +78,7 @@ describe("the preview", () => {
     await openComposer();
     jest.mocked(loadFilm).mockRejectedValueOnce(new Error("Out of memory"));
     await chooseOption("30 s");
-    expect(await screen.findByText(/No preview/)).toBeOnTheScreen();
+    expect(await screen.findByText(/preview couldn’t load/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Render" })).toBeEnabled();
   });
 });

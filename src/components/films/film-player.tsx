@@ -23,6 +23,7 @@ import { useFilmPlayback } from "@/hooks/use-film-playback";
 import { useServices } from "@/hooks/use-services";
 import { useUnits } from "@/hooks/use-settings";
 import { COLORS } from "@/lib/colors";
+import { TRANSPARENT_HEADER_OPTIONS } from "@/lib/navigation-theme";
 import { formatFilmTitle, formatFilmTotals } from "@/utils/film-text";
 
 import { getComposerHref } from "./composer-href";
@@ -82,8 +83,8 @@ export function FilmPlayer({ film, flights }: { film: ReadyFilm; flights: Flight
     <View className="flex-1">
       <Stack.Screen
         options={{
+          ...TRANSPARENT_HEADER_OPTIONS,
           title,
-          headerTransparent: true,
           fullScreenGestureEnabled: false,
           headerRight: () => (
             <HeaderIconButton icon={IconTrash} label={t`Delete`} onPress={deleteFilm} />

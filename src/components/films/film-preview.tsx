@@ -110,7 +110,9 @@ export function FilmPreview({ film, hasFailed, ...options }: FilmLoad & PreviewO
           <ActivityIndicator color={COLORS.muted} />
         )}
         <Text variant="footnote" className="text-center">
-          {hasFailed ? t`No preview. You can still try to render.` : t`Preparing the preview…`}
+          {hasFailed
+            ? t`The preview couldn’t load. You can still try to render.`
+            : t`Preparing the preview…`}
         </Text>
       </View>
     </Card>

@@ -23,7 +23,7 @@ export function RenderProgressCard({ percent, remainingSec }: RenderProgress): R
       </View>
       <ProgressBar label={t`Rendering`} fraction={percent / 100} />
       <Text variant="footnote" className="text-[13px] leading-[18px]">
-        {t`Keep Overwing open. If you leave, it starts again when you come back.`}
+        {t`Keep Overwing open, or rendering starts over.`}
       </Text>
     </Card>
   );

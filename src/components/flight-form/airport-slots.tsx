@@ -34,8 +34,8 @@ function AirportSlot({ label, airport, isActive, hasError, onPress }: AirportSlo
       <Card
         className={cn(
           "grow items-center px-5 py-3",
-          isActive && "border-primary",
           hasError && "border-destructive",
+          isActive && "border-primary",
         )}
       >
         <Text variant="overline">{label}</Text>

@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 
-import type { FieldErrorCode } from "@/core/flights/flight-form";
+import type { FieldErrorCode, FlightFormErrors } from "@/core/flights/flight-form";
 import { getErrorCodeMessage } from "@/lib/error-messages";
 
 const FIELD_MESSAGES: Record<FieldErrorCode, () => string> = {
@@ -13,4 +13,12 @@ const FIELD_MESSAGES: Record<FieldErrorCode, () => string> = {
 
 export function getFieldMessage(code: FieldErrorCode | undefined): string | undefined {
   return code && FIELD_MESSAGES[code]();
+}
+
+/** Names the first group of fields that has an error. */
+export function getErrorSummary(errors: FlightFormErrors): string | undefined {
+  if (errors.departureAirport || errors.arrivalAirport) return t`Check the airports.`;
+  if (errors.date || errors.departureTime || errors.arrivalTime)
+    return t`Check the date and times.`;
+  return errors.flightNumber && t`Check the flight number.`;
 }

@@ -53,6 +53,12 @@ test("shows an error when arrival is not after departure", async () => {
   expect(screen.getByText("Arrival must be after departure.")).toBeOnTheScreen();
 });
 
+test("says beside Save that the times prevent saving", async () => {
+  await fillForm("LHR", "CDG", "2026-03-03", "10:00", "10:30");
+  await pressButton("Save");
+  expect(await screen.findByText("Check the date and times.")).toBeOnTheScreen();
+});
+
 test("says that a nonexistent time moves forward", async () => {
   await fillForm("CPH", "LHR", "2024-03-31", "02:30", "04:30");
   expect(screen.getByText(/skip 02:30 that day, so it will be saved as 03:30/)).toBeOnTheScreen();

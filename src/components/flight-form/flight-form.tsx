@@ -11,14 +11,15 @@ import { useFlightForm, type FlightFormOptions } from "@/hooks/use-flight-form";
 import { AirportSearch } from "./airport-search";
 import { AirportSlots, type AirportField } from "./airport-slots";
 import { DetailFields } from "./detail-fields";
-import { getFieldMessage } from "./field-messages";
+import { getErrorSummary, getFieldMessage } from "./field-messages";
 import { RoutePreview } from "./route-preview";
 import { ScheduleFields } from "./schedule-fields";
 
 /** The body of Add by airport and of Edit. */
 export function FlightForm(options: FlightFormOptions): ReactNode {
   const { t } = useLingui();
-  const { values, errors, schedule, changeValues, submit, isSaving } = useFlightForm(options);
+  const { values, errors, schedule, changeValues, submit, isSubmitted, isSaving } =
+    useFlightForm(options);
   const { departureAirport, arrivalAirport } = values;
   const [searchField, setSearchField] = useState<AirportField | null>(
     departureAirport ? null : "departureAirport",
@@ -32,8 +33,8 @@ export function FlightForm(options: FlightFormOptions): ReactNode {
 
   const footer = (
     <>
-      {/* The flight number field can be scrolled out of view when Save is pressed. */}
-      {errors.flightNumber && <FieldError message={t`Check the flight number.`} />}
+      {/* A field with an error can be scrolled out of view when Save is pressed. */}
+      {isSubmitted && <FieldError message={getErrorSummary(errors)} />}
       <Button label={t`Save`} isLoading={isSaving} onPress={submit} />
     </>
   );

@@ -5,6 +5,7 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import type { Airport } from "@/core/airports/airport";
 import { getDistanceKm } from "@/core/geo/great-circle";
+import { useIsCompactHeight } from "@/hooks/use-is-compact-height";
 import { useUnits } from "@/hooks/use-settings";
 import { formatDurationAndDistance } from "@/utils/flight-text";
 
@@ -16,14 +17,16 @@ interface RoutePreviewProps {
 
 export function RoutePreview({ durationMin, ...airports }: RoutePreviewProps): ReactNode {
   const units = useUnits();
+  // The time fields must be in view before Save is pressed.
+  const showsGlobe = !useIsCompactHeight();
   const distanceKm = getDistanceKm(airports.departureAirport, airports.arrivalAirport);
   return (
     <Card className="bg-background">
-      <RouteGlobe {...airports} className="h-36" />
+      {showsGlobe && <RouteGlobe {...airports} className="-mb-3 h-36" />}
       <Text
         variant="mono"
         aria-live="polite"
-        className="px-4 pb-3 text-center font-mono-medium text-[15px]"
+        className="px-4 py-3 text-center font-mono-medium text-[15px]"
       >
         {formatDurationAndDistance(durationMin, distanceKm, units)}
       </Text>

@@ -47,7 +47,7 @@ export function FlightSummary({ flight, badge }: FlightSummaryProps): ReactNode 
   const { departure, arrival } = getTimetable(flight);
   return (
     <View className="flex-1 gap-1">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <Text variant="mono" className="text-[12px] text-muted">
           {formatNumberAndDate(flight)}
         </Text>

@@ -14,6 +14,27 @@ import { formatClockTime, formatDayOffset } from "@/utils/format";
 
 const LARGE_TEXT_SCALE = 1.2;
 
+/** Sets AM or PM smaller than the digits. */
+function LargeTime({ time }: { time: string }): ReactNode {
+  const [digits, dayPeriod] = formatClockTime(time, useUses24HourClock()).split(" ");
+  return (
+    <Text
+      variant="figure"
+      className="font-mono text-[28px] leading-[38px]"
+      maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+    >
+      {digits}
+      {dayPeriod && (
+        <Text
+          variant="mono"
+          className="text-[15px] leading-[38px]"
+          maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+        >{` ${dayPeriod}`}</Text>
+      )}
+    </Text>
+  );
+}
+
 function TimetableRow({ airport, entry }: { airport: Airport; entry: TimetableEntry }): ReactNode {
   const { t } = useLingui();
   const uses24HourClock = useUses24HourClock();
@@ -29,15 +50,7 @@ function TimetableRow({ airport, entry }: { airport: Airport; entry: TimetableEn
         >
           {getAirportCode(airport)}
         </Text>
-        {current && (
-          <Text
-            variant="figure"
-            className="font-mono text-[28px] leading-[38px]"
-            maxFontSizeMultiplier={LARGE_TEXT_SCALE}
-          >
-            {formatClockTime(current.time, uses24HourClock)}
-          </Text>
-        )}
+        {current && <LargeTime time={current.time} />}
         {current && current.dayOffset !== 0 && (
           <Text variant="mono" className="mt-1 ml-0.5 font-mono-medium text-primary">
             {formatDayOffset(current.dayOffset)}

@@ -4,12 +4,12 @@ import { FlashList } from "@shopify/flash-list";
 import IconAlertTriangle from "@tabler/icons-react-native/IconAlertTriangle";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FlightSummary } from "@/components/flights/flight-summary";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { ScreenFooter } from "@/components/ui/screen-footer";
 import { Text } from "@/components/ui/text";
 import type { LoggedFlight, SkippedRow } from "@/core/imports/parse-flight-log";
 import type { LogImport, PickedLog } from "@/hooks/use-log-import";
@@ -56,7 +56,7 @@ function PreviewTitle({ pickedLog }: { pickedLog: PickedLog }): ReactNode {
 
 export function ImportPreview({ pickedLog, pickFile, saveFlights }: ImportPreviewProps): ReactNode {
   const { t } = useLingui();
-  const { bottom } = useSafeAreaInsets();
+
   const { log, newFlights, duplicateFlights } = pickedLog;
   const rowsByTab: Record<PreviewTab, PreviewItem[]> = {
     // Flights to check come first, so that they are seen in a long list.
@@ -92,7 +92,7 @@ export function ImportPreview({ pickedLog, pickFile, saveFlights }: ImportPrevie
           <Text className="p-8 text-center text-muted">{emptyMessages[tab]}</Text>
         }
       />
-      <View className="gap-1 px-4 pt-3" style={{ paddingBottom: bottom + 12 }}>
+      <ScreenFooter>
         {flightCount > 0 && (
           <Button
             label={plural(flightCount, { one: "Import # flight", other: "Import # flights" })}
@@ -107,7 +107,7 @@ export function ImportPreview({ pickedLog, pickFile, saveFlights }: ImportPrevie
           isDisabled={saveFlights.isPending}
           onPress={pickFile.run}
         />
-      </View>
+      </ScreenFooter>
     </View>
   );
 }

@@ -3,10 +3,10 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { getComposerHref } from "@/components/films/composer-href";
 import { Button } from "@/components/ui/button";
+import { ScreenFooter } from "@/components/ui/screen-footer";
 import { Text } from "@/components/ui/text";
 import { MIN_JOURNEY_FLIGHT_COUNT } from "@/core/films/journey";
 import { MAX_FILM_FLIGHT_COUNT } from "@/core/films/timeline/film-input";
@@ -17,15 +17,12 @@ import { formatFilmTotals } from "@/utils/film-text";
 /** The running total, and the way on to the Film composer. */
 export function JourneyFooter({ legs }: { legs: readonly Flight[] }): ReactNode {
   const { t } = useLingui();
-  const { bottom } = useSafeAreaInsets();
+
   const units = useUnits();
   const hasTooFew = legs.length < MIN_JOURNEY_FLIGHT_COUNT;
   const countText = plural(legs.length, { 0: "No flights", one: "# flight", other: "# flights" });
   return (
-    <View
-      className="flex-row items-center gap-3 border-t border-border px-4 pt-3"
-      style={{ paddingBottom: bottom + 12 }}
-    >
+    <ScreenFooter className="flex-row items-center gap-3">
       <View accessible aria-live="polite" className="flex-1 pl-1">
         <Text variant="headline" maxFontSizeMultiplier={1.3}>
           {legs.length < MAX_FILM_FLIGHT_COUNT ? countText : t`${countText}, the limit`}
@@ -43,6 +40,6 @@ export function JourneyFooter({ legs }: { legs: readonly Flight[] }): ReactNode 
         isDisabled={hasTooFew}
         onPress={() => router.navigate(getComposerHref({ flightIds: legs.map((leg) => leg.id) }))}
       />
-    </View>
+    </ScreenFooter>
   );
 }

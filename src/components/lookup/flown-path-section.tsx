@@ -46,7 +46,7 @@ export function FlownPathSection({ flight }: { flight: Flight }): ReactNode {
         label={t`Get flown path`}
         detail={
           isAffordable
-            ? (outcome ?? t`The route really flown, and the actual times`)
+            ? (outcome ?? t`The real route and actual times`)
             : getErrorCodeMessage("no_registrations_left")
         }
         isDisabled={!isAffordable}

@@ -11,17 +11,19 @@ import Animated, {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "@/components/ui/text";
+import { useIsCompactHeight } from "@/hooks/use-is-compact-height";
 import { COLORS } from "@/lib/colors";
 import { TRANSPARENT_HEADER_OPTIONS } from "@/lib/navigation-theme";
 
 import { TopScrim } from "./top-scrim";
 
 const FADE_DISTANCE = 48;
+const COMPACT_GLOBE_SCALE = 0.78;
 
 interface GlobeScreenProps {
   /** Appears in the header once the globe has scrolled away. */
   title: string;
-  /** The globe's share of the screen height. */
+  /** The globe's share of the screen height. A short phone gives it less. */
   globeFraction: number;
   renderGlobe: (insetTop: number) => ReactNode;
   children: ReactNode;
@@ -36,7 +38,8 @@ export function GlobeScreen({
 }: GlobeScreenProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const headerHeight = useHeaderHeight();
-  const globeHeight = Math.round(useWindowDimensions().height * globeFraction);
+  const globeScale = useIsCompactHeight() ? COMPACT_GLOBE_SCALE : 1;
+  const globeHeight = Math.round(useWindowDimensions().height * globeFraction * globeScale);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const fadeEnd = globeHeight - headerHeight;
@@ -58,7 +61,7 @@ export function GlobeScreen({
         <View style={{ height: globeHeight }}>{renderGlobe(headerHeight)}</View>
         <View className="gap-6 px-4">{children}</View>
       </Animated.ScrollView>
-      <TopScrim height={headerHeight + 16} />
+      <TopScrim height={headerHeight} />
       <Animated.View
         aria-hidden
         style={[

@@ -27,7 +27,9 @@ interface ButtonProps {
 
 export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, variant = "primary", icon, isLoading, isDisabled, className } = props;
-  const { color, className: variantClassName } = VARIANTS[variant];
+  // Dimmed amber reads as brown, so a disabled primary button turns grey.
+  const appearance = isDisabled && variant === "primary" ? "secondary" : variant;
+  const { color, className: variantClassName } = VARIANTS[appearance];
   return (
     <PressableArea
       onPress={onPress}
@@ -37,6 +39,7 @@ export function Button(props: ButtonProps): ReactNode {
       className={cn(
         "min-h-13 flex-row items-center justify-center gap-2 rounded-full px-5 py-2",
         variantClassName,
+        isLoading && "opacity-100",
         className,
       )}
     >

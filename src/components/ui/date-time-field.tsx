@@ -44,7 +44,7 @@ export function DateTimeField(props: DateTimeFieldProps): ReactNode {
       <PressableArea
         aria-label={`${label}, ${valueText} ${suffix ?? ""}`.trim()}
         aria-expanded={isOpen}
-        className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-4 py-2.5"
+        className="min-h-14 flex-row flex-wrap content-center items-center justify-between gap-x-3 gap-y-1 px-4 py-2.5"
         onPress={() => {
           Keyboard.dismiss();
           onOpenChange(!isOpen);

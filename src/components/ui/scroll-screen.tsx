@@ -3,6 +3,8 @@ import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { ScreenFooter } from "./screen-footer";
+
 const MARGIN = 16;
 /** Room beneath a focused input for its error message. */
 const FIELD_CLEARANCE = 48;
@@ -32,13 +34,11 @@ export function ScrollScreen({ children, footer }: ScrollScreenProps): ReactNode
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
-          <View
-            className="gap-2 bg-background px-4 pt-3"
-            style={{ paddingBottom: bottom + 12 }}
+          <ScreenFooter
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottom)}
           >
             {footer}
-          </View>
+          </ScreenFooter>
         </KeyboardStickyView>
       )}
     </View>
