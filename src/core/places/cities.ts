@@ -38,20 +38,38 @@ function loadCitiesByLatitude(): City[][] {
   return require("../../../assets/geodata/cities.json");
 }
 
+/** Element i holds the band's cities with `Math.floor(lon + 180) === i`. */
+type BandCells = (City[] | undefined)[];
+
+const cellsByBand = new Map<number, BandCells>();
+
+/** Indexes a band by longitude on first use. */
+function getBandCells(bandIndex: number): BandCells {
+  let cells = cellsByBand.get(bandIndex);
+  if (cells) return cells;
+  cells = [];
+  for (const city of loadCitiesByLatitude()[bandIndex] ?? []) {
+    (cells[Math.floor(city.lon + 180) % 360] ??= []).push(city);
+  }
+  cellsByBand.set(bandIndex, cells);
+  return cells;
+}
+
 function findCitiesNearPoint(point: GeoPoint, radiusKm: number): City[] {
   const radiusDeg = radiusKm / EARTH_RADIUS_KM / RADIANS_PER_DEGREE;
   const firstBand = Math.max(0, Math.floor(point.lat - radiusDeg + 90));
   const lastBand = Math.floor(point.lat + radiusDeg + 90);
   const maxAbsoluteLat = Math.min(90, Math.abs(point.lat) + radiusDeg);
   const maxLonDelta = radiusDeg / Math.cos(maxAbsoluteLat * RADIANS_PER_DEGREE);
-  const { lon } = point;
+  const firstColumn = Math.floor(point.lon - Math.min(180, maxLonDelta) + 180);
+  const lastColumn = Math.min(firstColumn + 359, Math.floor(point.lon + maxLonDelta + 180));
   const cities: City[] = [];
-  for (const band of loadCitiesByLatitude().slice(firstBand, lastBand + 1)) {
-    for (let index = 0; index < band.length; index++) {
-      const city = band[index];
-      const lonDelta = city.lon > lon ? city.lon - lon : lon - city.lon;
-      if (lonDelta > maxLonDelta && 360 - lonDelta > maxLonDelta) continue;
-      if (getDistanceKm(point, city) <= radiusKm) cities.push(city);
+  for (let bandIndex = firstBand; bandIndex <= lastBand; bandIndex++) {
+    const cells = getBandCells(bandIndex);
+    for (let column = firstColumn; column <= lastColumn; column++) {
+      cells[(column + 360) % 360]?.forEach((city) => {
+        if (getDistanceKm(point, city) <= radiusKm) cities.push(city);
+      });
     }
   }
   return cities;

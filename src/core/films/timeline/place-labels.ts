@@ -80,7 +80,7 @@ function isMisplaced({ kind }: LabelRequest, box: Box, point: ScreenPoint): bool
   return box.top < MIN_SEA_LABEL_TOP || point.x < 0 || point.x > FILM_WIDTH_PX;
 }
 
-/** Stops early once no run of `minSpan` can follow. */
+/** Finds every run of at least `minSpan`, so it probes only one keyframe in that many. */
 function findLongestRun(
   request: LabelRequest,
   relativeBox: Box,
@@ -88,13 +88,21 @@ function findLongestRun(
   window: readonly Occupancy[],
   minSpan: number,
 ): Run {
-  let longest = { start: 0, end: 0 };
-  let start = 0;
-  for (let index = 0; index < window.length && window.length - start > minSpan; index++) {
+  function isFree(index: number): boolean {
     const box = getScreenBox(relativeBox, points[index]);
-    if (isMisplaced(request, box, points[index]) || !canFitLabel(window[index], box, points[index]))
-      start = index + 1;
-    else if (index - start > longest.end - longest.start) longest = { start, end: index };
+    return (
+      !isMisplaced(request, box, points[index]) && canFitLabel(window[index], box, points[index])
+    );
+  }
+
+  let longest = { start: 0, end: 0 };
+  for (let probeIndex = minSpan; probeIndex < window.length; probeIndex += minSpan + 1) {
+    if (!isFree(probeIndex)) continue;
+    const run = { start: probeIndex, end: probeIndex };
+    while (run.start > 0 && isFree(run.start - 1)) run.start--;
+    while (run.end < window.length - 1 && isFree(run.end + 1)) run.end++;
+    if (run.end - run.start > longest.end - longest.start) longest = run;
+    probeIndex = run.end + 1;
   }
   return longest;
 }
