@@ -1,8 +1,9 @@
-import { useCalendars, useLocales } from "expo-localization";
+import { use } from "react";
 
 import { getEntitlement } from "@/core/settings/entitlement";
 import { getSettings, type Settings, type Units } from "@/core/settings/settings";
 
+import { DeviceLocaleContext } from "./use-device-locale";
 import { useLocalQuery } from "./use-local-query";
 
 export function useSettings(): Settings {
@@ -15,12 +16,10 @@ export function useEntitlement(): ReturnType<typeof getEntitlement> {
 
 /** The user's choice, or else the custom of the device's region. */
 export function useUnits(): Units {
-  const [{ measurementSystem }] = useLocales();
-  const usesMiles = measurementSystem === "us" || measurementSystem === "uk";
-  return useSettings().units ?? (usesMiles ? "mi" : "km");
+  const { units } = use(DeviceLocaleContext);
+  return useSettings().units ?? units;
 }
 
 export function useUses24HourClock(): boolean {
-  const [{ uses24hourClock }] = useCalendars();
-  return uses24hourClock ?? true;
+  return use(DeviceLocaleContext).uses24HourClock;
 }
