@@ -49,7 +49,8 @@ export const statistics: Scenario = async (app, capture) => {
   await scrollToHeading(app, "Top airports");
   await capture("statistics-rankings");
   await app.pressButton("Share");
-  await capture("statistics-picture", { isMain: true });
+  // Not `isMain`: the picture's text does not scale on a phone.
+  await capture("statistics-picture");
   await app.goBack();
   await app.page.getByRole("radio", { name: "2024" }).click();
   await app.page

@@ -27,6 +27,7 @@ import { getFlightPhase, type Flight } from "@/core/flights/flight";
 import { MINUTE_MS } from "@/core/time/durations";
 import { useAircraftMarker } from "@/hooks/use-aircraft-marker";
 import { useDeleteFlight } from "@/hooks/use-delete-flight";
+import { useExpectedTimes } from "@/hooks/use-expected-times";
 import { useFlightRoute } from "@/hooks/use-flights";
 import { useNow } from "@/hooks/use-now";
 import { formatCityPair } from "@/utils/flight-text";
@@ -38,6 +39,7 @@ export function FlightDetail({ flight }: { flight: Flight }): ReactNode {
   const deleteFlight = useDeleteFlight(() => router.dismissTo("/"));
   // Until it has landed, recording the flight matters more than its films and photos.
   const isPast = getFlightPhase(flight, useNow(MINUTE_MS)) === "past";
+  const expectedFlight = useExpectedTimes(flight, true);
   const cityPair = formatCityPair(flight);
 
   return (
@@ -69,8 +71,8 @@ export function FlightDetail({ flight }: { flight: Flight }): ReactNode {
       <View className="gap-3">
         <FlightHeading flight={flight} badge={<RouteStatusBadge source={flight.routeSource} />} />
         <Timetable
-          flight={flight}
-          durationMin={flight.durationMin}
+          flight={expectedFlight}
+          durationMin={expectedFlight.durationMin}
           distanceKm={flight.distanceKm}
         />
         <Button

@@ -3,7 +3,9 @@ import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
 import type { FlightInput } from "@/core/flights/flight";
-import { formatCityPair, formatNumberAndDate } from "@/utils/flight-text";
+import { formatNumberAndDate } from "@/utils/flight-text";
+
+import { CityPair } from "./city-pair";
 
 /** Number, date and `badge` above the city pair. */
 export function FlightHeading({
@@ -21,14 +23,12 @@ export function FlightHeading({
         </Text>
         {badge}
       </View>
-      <Text
-        variant="display"
+      <CityPair
+        flight={flight}
         role="heading"
         className="text-[30px] leading-[36px]"
         maxFontSizeMultiplier={1.3}
-      >
-        {formatCityPair(flight)}
-      </Text>
+      />
     </View>
   );
 }

@@ -8,8 +8,10 @@ import { getAirportCode, type Airport } from "@/core/airports/airport";
 import type { FlightInput } from "@/core/flights/flight";
 import { getTimetable, type TimetableTime } from "@/core/flights/timetable";
 import { useUses24HourClock } from "@/hooks/use-settings";
-import { formatCityPair, formatNumberAndDate } from "@/utils/flight-text";
+import { formatNumberAndDate } from "@/utils/flight-text";
 import { formatClockTime, formatDayOffset } from "@/utils/format";
+
+import { CityPair } from "./city-pair";
 
 function CodeAndTime({
   airport,
@@ -53,9 +55,7 @@ export function FlightSummary({ flight, badge }: FlightSummaryProps): ReactNode 
         </Text>
         {badge}
       </View>
-      <Text variant="title" className="text-[20px] leading-[26px]" numberOfLines={2}>
-        {formatCityPair(flight)}
-      </Text>
+      <CityPair flight={flight} numberOfLines={2} />
       <View className="flex-row flex-wrap items-center gap-x-2">
         <CodeAndTime airport={flight.departureAirport} time={departure.current} />
         <Icon icon={IconArrowRight} size={14} color="muted" />

@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from "expo-router/testing-library";
 
+import { getFlight } from "@/core/flights/read-flights";
 import { getSettings, updateSettings } from "@/core/settings/settings";
 import { MINUTE_MS } from "@/core/time/durations";
+import { toIsoInstant } from "@/core/time/local-time";
 import { runAction } from "@dev/fakes/controls";
 import { notificationCondition } from "@dev/fakes/notifications";
 import { DURATION_MIN, LABRADOR_SEA, setUpFollowing } from "@test/following";
@@ -27,6 +29,17 @@ test("a status makes Flight detail show a Live position", async () => {
   await act(async () => runAction("emitStatus", services, { flightId, ...LABRADOR_SEA }));
   expect(await screen.findByText("Live")).toBeOnTheScreen();
   expect(screen.getByText("Over the Labrador Sea")).toBeOnTheScreen();
+});
+
+test.each([
+  ["Flight detail", null],
+  ["Flights", "/"],
+])("%s shows the arrival time that a status reports", async (_screenName, path) => {
+  const { services, flightId } = await openAppAt(300, { path });
+  const { schedArr } = getFlight(services.database, flightId);
+  const arrivalAt = toIsoInstant(Date.parse(schedArr) + 25 * MINUTE_MS);
+  await act(async () => runAction("emitStatus", services, { flightId, arrivalAt }));
+  expect(await screen.findByText(/14:10/)).toBeOnTheScreen();
 });
 
 test("Follow offers to switch the setting on, then shows the flight", async () => {

@@ -80,7 +80,11 @@ export function RestoreArchiveScreen(): ReactNode {
       }
     >
       {restore.error ? (
-        <Notice isError title={t`Nothing was restored`} message={getErrorMessage(restore.error)} />
+        <Notice
+          isError
+          title={t`The archive wasn’t restored`}
+          message={getErrorMessage(restore.error)}
+        />
       ) : (
         <EmptyState
           icon={IconRestore}

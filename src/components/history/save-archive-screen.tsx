@@ -10,6 +10,7 @@ import { Row } from "@/components/ui/row";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Section } from "@/components/ui/section";
 import { Switch } from "@/components/ui/switch";
+import { getErrorCode } from "@/core/app-error";
 import { getArchiveContents } from "@/core/backup/archive-contents";
 import { ARCHIVE_FILE_TYPE, saveArchive } from "@/core/backup/save-archive";
 import { useAction } from "@/hooks/use-action";
@@ -24,6 +25,15 @@ import { ArchiveProgress } from "./archive-progress";
 function formatFileSize(byteCount: number): string {
   const megabytes = Math.ceil(byteCount / 1e6);
   return megabytes < 1000 ? `${megabytes} MB` : `${(megabytes / 1000).toFixed(1)} GB`;
+}
+
+function SaveFailure({ error }: { error: Error }): ReactNode {
+  const { t } = useLingui();
+  const message =
+    getErrorCode(error) === "not_enough_space"
+      ? t`Not enough space. Free up some storage or leave out the films, then try again.`
+      : getErrorMessage(error);
+  return <Notice isError title={t`The archive wasn’t saved`} message={message} />;
 }
 
 export function SaveArchiveScreen(): ReactNode {
@@ -47,6 +57,7 @@ export function SaveArchiveScreen(): ReactNode {
     <ScrollScreen
       footer={
         <>
+          {save.error && <SaveFailure error={save.error} />}
           {progress !== null && (
             <ArchiveProgress
               label={t`Preparing your archive`}
@@ -58,16 +69,12 @@ export function SaveArchiveScreen(): ReactNode {
         </>
       }
     >
-      {save.error ? (
-        <Notice isError title={t`The archive wasn’t saved`} message={getErrorMessage(save.error)} />
-      ) : (
-        <EmptyState
-          icon={IconArchive}
-          title={t`Your history in one file`}
-          message={t`Keep it somewhere safe, or send it to your new phone and restore it there.`}
-          className="px-2 py-0"
-        />
-      )}
+      <EmptyState
+        icon={IconArchive}
+        title={t`Your history in one file`}
+        message={t`Keep it somewhere safe, or send it to your new phone and restore it there.`}
+        className="px-2 py-0"
+      />
       <Section
         title={t`In this archive`}
         footer={t`The file isn’t encrypted. Anyone who has it can see your tracks and photos.`}

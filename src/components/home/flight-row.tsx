@@ -10,6 +10,7 @@ import { RouteStatusBadge } from "@/components/flights/route-status-badge";
 import { FlightProgress } from "@/components/following/flight-progress";
 import { Card } from "@/components/ui/card";
 import type { Flight } from "@/core/flights/flight";
+import { useExpectedTimes } from "@/hooks/use-expected-times";
 import { useServices } from "@/hooks/use-services";
 
 interface FlightRowProps {
@@ -27,6 +28,7 @@ export function FlightRow({
 }: FlightRowProps): ReactNode {
   const { t } = useLingui();
   const { fileStore } = useServices();
+  const expectedFlight = useExpectedTimes(flight, isInProgress);
   return (
     <View className="px-4 pb-2">
       <Link href={`/flights/${flight.id}`} asChild>
@@ -35,7 +37,7 @@ export function FlightRow({
             <Card className="w-full gap-3 px-4 py-3">
               <View className="flex-row items-center gap-3">
                 <FlightSummary
-                  flight={flight}
+                  flight={expectedFlight}
                   badge={<RouteStatusBadge source={flight.routeSource} />}
                 />
                 {thumbnailPath && (

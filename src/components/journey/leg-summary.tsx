@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { CityPair } from "@/components/flights/city-pair";
 import { Text } from "@/components/ui/text";
 import type { Flight } from "@/core/flights/flight";
 import { cn } from "@/utils/cn";
@@ -41,9 +42,7 @@ export function LegSummary({ flight, position }: LegSummaryProps): ReactNode {
         </Text>
       </View>
       <View className="flex-1">
-        <Text variant="title" className="text-[18px] leading-[24px]" numberOfLines={2}>
-          {formatCityPair(flight)}
-        </Text>
+        <CityPair flight={flight} className="text-[18px] leading-[24px]" numberOfLines={2} />
         <Text variant="mono" className="text-[12px] text-muted">
           {`${formatCodePair(flight)} · ${formatDate(flight.date)}`}
         </Text>

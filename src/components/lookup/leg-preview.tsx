@@ -37,7 +37,7 @@ export function LegPreview({ leg }: { leg: Leg }): ReactNode {
   return (
     <ScrollScreen footer={<Button label={t`Save`} isLoading={isSaving} onPress={save} />}>
       <View className="gap-3">
-        <Card className="h-44 bg-background">
+        <Card className="h-40 bg-background">
           {FlatMap ? (
             <FlatMap route={route} accessibilityLabel={t`Map of the route: ${cityPair}`} />
           ) : (

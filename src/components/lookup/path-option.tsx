@@ -40,14 +40,14 @@ export function PathOption({ path }: { path: PathResult | undefined }): ReactNod
       accessible
       testID="path-option"
       aria-disabled={!hasRegistration}
-      className="flex-row items-center gap-3 p-4"
+      className="flex-row items-center gap-3 px-4 py-3"
     >
       <Icon icon={IconBroadcast} color={hasRegistration ? "sky" : "placeholder"} />
       <View className="flex-1 gap-0.5">
         <Text className={cn(!hasRegistration && "text-placeholder")}>{t`Public flight path`}</Text>
         <Text variant="footnote">
           {hasRegistration
-            ? t`The route this aircraft really flew can be saved with the flight.`
+            ? t`Save the route that it really flew.`
             : getErrorCodeMessage("no_registrations_left")}
         </Text>
       </View>

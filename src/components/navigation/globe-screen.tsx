@@ -70,7 +70,7 @@ export function GlobeScreen({
           headerStyle,
         ]}
       >
-        <View className="flex-1 items-center justify-center px-20">
+        <View className="flex-1 items-center justify-center px-18">
           <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.2}>
             {title}
           </Text>

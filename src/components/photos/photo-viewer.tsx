@@ -6,6 +6,7 @@ import { useState, type ReactNode } from "react";
 import { FlatList, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { CityPair } from "@/components/flights/city-pair";
 import { HeaderIconButton } from "@/components/navigation/header-button";
 import { MissingScreen } from "@/components/navigation/missing-screen";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -13,7 +14,7 @@ import { Text } from "@/components/ui/text";
 import type { Flight } from "@/core/flights/flight";
 import type { Photo } from "@/core/photos/photo";
 import { usePhotos, useRemovePhoto } from "@/hooks/use-photos";
-import { formatCityPair, formatNumberAndDate } from "@/utils/flight-text";
+import { formatNumberAndDate } from "@/utils/flight-text";
 
 import { StoredImage } from "./stored-image";
 
@@ -109,9 +110,7 @@ export function PhotoViewer({ flight, initialPhotoId }: PhotoViewerProps): React
         scrollEventThrottle={32}
       />
       <View className="items-center gap-1 px-4 pt-4" style={{ paddingBottom: bottom + 24 }}>
-        <Text variant="title" className="text-center text-[20px] leading-[26px]">
-          {formatCityPair(flight)}
-        </Text>
+        <CityPair flight={flight} className="text-center" />
         <Text variant="mono" className="text-muted">
           {formatNumberAndDate(flight)}
         </Text>

@@ -3,6 +3,7 @@ import IconWindow from "@tabler/icons-react-native/IconWindow";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { CityPair } from "@/components/flights/city-pair";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import type { Flight } from "@/core/flights/flight";
@@ -12,7 +13,6 @@ import type { Recording } from "@/core/recording/read-recordings";
 import { useHasFailedWrite, useBlockingProblem, useRecordingClock } from "@/hooks/use-recording";
 import { useUnits } from "@/hooks/use-settings";
 import { getErrorCodeMessage } from "@/lib/error-messages";
-import { formatCityPair } from "@/utils/flight-text";
 import { formatInteger, formatShortLength } from "@/utils/format";
 import { formatElapsedTime, formatSpeed } from "@/utils/recording-text";
 
@@ -91,9 +91,7 @@ export function RecordingProgress({ flight, recording }: RecordingProgressProps)
         >
           {elapsedTime}
         </Text>
-        <Text variant="title" className="text-[20px] leading-[26px]">
-          {formatCityPair(flight)}
-        </Text>
+        <CityPair flight={flight} />
       </View>
       <ProblemNotice
         recordingId={recording.id}

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { CityPair } from "@/components/flights/city-pair";
 import { RowGroup } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { PressableArea } from "@/components/ui/pressable-area";
@@ -12,7 +13,7 @@ import { Text } from "@/components/ui/text";
 import type { Flight } from "@/core/flights/flight";
 import type { Statistics } from "@/core/statistics/statistics";
 import { useUnits } from "@/hooks/use-settings";
-import { formatCityPair, formatDurationAndDistance } from "@/utils/flight-text";
+import { formatDurationAndDistance } from "@/utils/flight-text";
 import { formatDate } from "@/utils/format";
 
 function RecordFlight({ label, flight }: { label: string; flight: Flight }): ReactNode {
@@ -24,9 +25,7 @@ function RecordFlight({ label, flight }: { label: string; flight: Flight }): Rea
     >
       <View className="flex-1 gap-0.5">
         <Text variant="caption">{`${label} · ${formatDate(flight.date)}`}</Text>
-        <Text variant="title" className="text-[20px] leading-[26px]">
-          {formatCityPair(flight)}
-        </Text>
+        <CityPair flight={flight} />
         <Text variant="mono" className="text-primary">
           {formatDurationAndDistance(flight.durationMin, flight.distanceKm, units)}
         </Text>

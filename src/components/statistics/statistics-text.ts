@@ -28,5 +28,5 @@ export function formatEarthCircuits(circuitCount: number): string {
 }
 
 export function formatRouteCodes(airports: AirportPair): string {
-  return airports.map(getAirportCode).join(" – ");
+  return airports.map(getAirportCode).join("–");
 }
