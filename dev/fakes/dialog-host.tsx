@@ -7,12 +7,6 @@ import { Text } from "@/components/ui/text";
 
 import { openDialogAtom } from "./dialog";
 
-const BUTTON_VARIANTS = {
-  default: "primary",
-  cancel: "secondary",
-  destructive: "destructive",
-} as const;
-
 export function FakeDialogHost(): ReactNode {
   const dialog = useAtomValue(openDialogAtom, { store: getDefaultStore() });
   if (!dialog) return null;
@@ -30,7 +24,13 @@ export function FakeDialogHost(): ReactNode {
             <Button
               key={action.label}
               label={action.label}
-              variant={BUTTON_VARIANTS[action.style ?? "default"]}
+              variant={
+                action.style === "destructive"
+                  ? "destructive"
+                  : action === dialog.actions.at(-1)
+                    ? "primary"
+                    : "secondary"
+              }
               className="min-h-12"
               onPress={() => dialog.answer(action.value)}
             />
