@@ -92,7 +92,9 @@ export const emptyRecording: Scenario = async (app, capture) => {
   await app.answerDialog("Stop");
   await capture("recording-no-path");
   await app.pressButton("Done");
-  await app.page.getByText(/^Only .* was recorded/).scrollIntoViewIfNeeded();
+  await app.page
+    .getByText(/^Only .* was recorded/)
+    .evaluate((element) => element.scrollIntoView({ block: "center" }));
   await capture("recording-list-short-track", { isMain: true });
   await app.pressButton(/^Delete recording/);
   await capture("recording-delete-question");

@@ -35,7 +35,8 @@ export function ScheduleFields({
   const { t } = useLingui();
   const [openField, setOpenField] = useState<PickerField | null>(null);
   const origin = values.departureAirport?.city;
-  const destination = values.arrivalAirport?.city;
+  // A diverted flight keeps its scheduled arrival on the planned destination's clock.
+  const destination = (schedule.plannedArrivalAirport ?? values.arrivalAirport)?.city;
 
   function getFieldProps(
     field: PickerField,

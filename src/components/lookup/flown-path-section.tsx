@@ -9,6 +9,7 @@ import { canRequestFlownPath, requestFlownPath } from "@/core/lookup/flown-path"
 import { savePublicPath } from "@/core/lookup/save-path";
 import { getRemainingRegistrations } from "@/core/settings/entitlement";
 import { useAction } from "@/hooks/use-action";
+import { useFlightRoute } from "@/hooks/use-flights";
 import { useLocalQuery } from "@/hooks/use-local-query";
 import { usePathQuestion } from "@/hooks/use-path-question";
 import { useServices } from "@/hooks/use-services";
@@ -29,6 +30,12 @@ export function FlownPathSection({ flight }: { flight: Flight }): ReactNode {
     canRequestFlownPath(database, flight, clock.now()),
   );
 
+  // A public path never replaces a GPS route, which the user must know before using a registration.
+  const offerText =
+    useFlightRoute(flight).source === "gps"
+      ? t`Adds the actual times. Your GPS recording stays the route.`
+      : t`The real route and actual times`;
+
   const getPath = useAction(async () => {
     const path = await requestFlownPath(services, flight.id);
     setOutcome(path.status === "found" ? null : describeMissingPath(path.status));
@@ -45,9 +52,7 @@ export function FlownPathSection({ flight }: { flight: Flight }): ReactNode {
         icon={IconBroadcast}
         label={t`Get flown path`}
         detail={
-          isAffordable
-            ? (outcome ?? t`The real route and actual times`)
-            : getErrorCodeMessage("no_registrations_left")
+          isAffordable ? (outcome ?? offerText) : getErrorCodeMessage("no_registrations_left")
         }
         isDisabled={!isAffordable}
         isLoading={getPath.isPending}

@@ -9,6 +9,7 @@ import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import type { LocationProblem } from "@/core/recording/location-access";
 import { useServices } from "@/hooks/use-services";
+import { cn } from "@/utils/cn";
 
 const isAndroid = Platform.OS === "android";
 
@@ -45,6 +46,7 @@ export function OpenSettingsButton({ variant }: { variant?: "secondary" }): Reac
       label={t`Open Settings`}
       icon={IconSettings}
       variant={variant}
+      className={cn(variant === "secondary" && "bg-foreground/10")}
       onPress={openSystemSettings}
     />
   );
