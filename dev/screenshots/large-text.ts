@@ -6,7 +6,9 @@ import type { Page } from "@playwright/test";
  */
 export async function enlargeText(page: Page): Promise<() => Promise<void>> {
   const originalStyles = await page.evaluateHandle(() => {
-    const elements = [...document.querySelectorAll<HTMLElement>("div[dir], h1, span, input")];
+    const elements = Array.from(
+      document.querySelectorAll<HTMLElement>("div[dir], h1, span, input"),
+    );
     const entries = elements.map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return { element, fontSize, lineHeight, cssText: element.style.cssText };

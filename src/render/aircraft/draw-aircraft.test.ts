@@ -1,8 +1,8 @@
 import { Skia } from "@shopify/react-native-skia";
-import { type RenderedPixels, renderPixels } from "@test/skia-pixels";
 import { afterAll, expect, test } from "vitest";
 
 import { AIRCRAFT_MODEL_IDS } from "@/core/aircraft/aircraft-model";
+import { type RenderedPixels, renderPixels } from "@test/skia-pixels";
 
 import { getEnginePositions } from "./aircraft-pose";
 import { createAircraftResources, disposeAircraftResources } from "./aircraft-resources";
