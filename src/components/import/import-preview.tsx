@@ -82,6 +82,7 @@ export function ImportPreview({ pickedLog, pickFile, saveFlights }: ImportPrevie
         getItemType={(item) => ("reason" in item ? "skipped" : "flight")}
         renderItem={({ item }) => <PreviewRow item={item} />}
         maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: 8 }}
         ListHeaderComponent={
           <View className="gap-4 p-4">
             <PreviewTitle pickedLog={pickedLog} />

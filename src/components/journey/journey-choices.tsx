@@ -76,6 +76,7 @@ export function JourneyChoices({ journey, onSearchFocusChange }: JourneyChoicesP
           <Text className="p-6 text-center text-muted">{t`No past flight matches. Try a city, an airport code or a year.`}</Text>
         }
         maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: 8 }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />
