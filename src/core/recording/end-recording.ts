@@ -22,8 +22,11 @@ export function findLanding(recording: Recording): RecordingEnd | null {
 
 /** Why and when a running recording has ended by itself, or null if it goes on. */
 export function findAutomaticEnd(recording: Recording, now: number): RecordingEnd | null {
-  const endTime = getTimeLimit(recording);
-  return findLanding(recording) ?? (now >= endTime ? { stopReason: "timeLimit", endTime } : null);
+  const landing = findLanding(recording);
+  if (landing || now < getTimeLimit(recording)) return landing;
+  // The last point, because a device whose battery died recorded nothing after it.
+  const endTime = getLatestPoint(recording)?.t ?? Date.parse(recording.startedAt);
+  return { stopReason: "timeLimit", endTime };
 }
 
 /** The caller refreshes the flight's route afterwards. */

@@ -109,7 +109,7 @@ describe("reconciling", () => {
     expect(fixture.listStoredSeconds()).toEqual([0, 5, 600]);
   });
 
-  it("ends a recording that was interrupted more than 24 h ago, with its points", async () => {
+  it("ends a recording that was interrupted more than 24 h ago at its last point", async () => {
     const fixture = await startFixture();
     await fixture.deliver(createLeg(0, 5, 240));
     fixture.setSecond(3 * DAY_SEC);
@@ -117,7 +117,7 @@ describe("reconciling", () => {
     expect(fixture.listRecordings()[0]).toMatchObject({
       state: "stopped",
       pointCount: 2,
-      endedAt: "2025-03-03T09:55:00.000Z",
+      endedAt: "2025-03-02T09:55:05.000Z",
     });
   });
 
