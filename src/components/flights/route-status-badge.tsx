@@ -9,7 +9,7 @@ import type { ReactNode } from "react";
 import { Badge } from "@/components/ui/badge";
 import type { RouteSource } from "@/core/flights/flight";
 
-export const ROUTE_STATUSES = {
+const ROUTE_STATUSES = {
   none: { label: msg`No route`, color: "muted", icon: IconRouteOff },
   greatCircle: { label: msg`Schedule`, color: "muted", icon: IconClock },
   publicPath: { label: msg`Public path`, color: "sky", icon: IconBroadcast },

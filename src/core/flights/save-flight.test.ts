@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from "vitest";
 
+import { selectFollow, upsertFollow } from "@/db/queries/follows";
 import { addSampleFlight, buildSampleFlight } from "@dev/sample-flights";
 import { dumpTables, failWrites } from "@test/failures";
 import { createTestServices } from "@test/services";
@@ -65,6 +66,13 @@ test("measures the distance again when an airport changes", () => {
   const { id } = saveFlight({ route: "FRA-JFK" });
   updateFlight(services.database, id, buildSampleFlight({ route: "FRA-MUC" }));
   expect(getFlight(services.database, id).distanceKm).toBeCloseTo(300, -1);
+});
+
+test("lets a stopped follow start again once the flight moves to another date", () => {
+  const { id } = saveFlight({ departure: "2025-03-02T10:55" });
+  upsertFollow(services.database, id, { state: "stopped" });
+  updateFlight(services.database, id, buildSampleFlight({ departure: "2025-03-09T10:55" }));
+  expect(selectFollow(services.database, id).state).toBe("waiting");
 });
 
 test.each(["airports", "flights"])("changes nothing when the insert into %s fails", (table) => {

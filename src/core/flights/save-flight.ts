@@ -9,6 +9,7 @@ import {
   updateFlightRecord,
   type FlightRecord,
 } from "@/db/queries/flights";
+import { clearFollowStop } from "@/db/queries/follows";
 import { deletePublicPath, hasPublicPath } from "@/db/queries/public-paths";
 import { runInTransaction } from "@/db/queries/transaction";
 import type { Services } from "@/services/services";
@@ -113,6 +114,7 @@ export function updateFlight(database: Database, flightId: string, input: Flight
       // A new aircraft type selects its own model again.
       aircraftModelId: flight.aircraftType === input.aircraftType ? flight.aircraftModelId : null,
     });
+    if (flight.date !== input.date) clearFollowStop(transaction, flightId);
     if (isSameLeg(flight, input)) return;
     deletePublicPath(transaction, flightId);
     refreshFlightRoute(transaction, flightId);

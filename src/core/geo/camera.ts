@@ -79,7 +79,7 @@ export function getHeadingVector(point: GeoPoint, headingDeg: number): Vector3 {
 }
 
 /** The Earth-fixed position, in Earth radii, of `point` at `altitudeKm`. */
-export function toPosition(point: GeoPoint, altitudeKm: number): Vector3 {
+function toPosition(point: GeoPoint, altitudeKm: number): Vector3 {
   "worklet";
   return scaleVector(toUnitVector(point), 1 + altitudeKm / EARTH_RADIUS_KM);
 }

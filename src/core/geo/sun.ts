@@ -1,6 +1,5 @@
-import type { GeoPoint } from "./geo-point";
 import { RADIANS_PER_DEGREE } from "./great-circle";
-import { getDotProduct, toUnitVector, type Vector3 } from "./vector";
+import type { Vector3 } from "./vector";
 
 const J2000_EPOCH_MS = Date.UTC(2000, 0, 1, 12);
 const MS_PER_DAY = 86_400_000;
@@ -25,10 +24,4 @@ export function getSunDirection(epochMs: number): Vector3 {
     y * Math.cos(siderealAngle) - x * Math.sin(siderealAngle),
     Math.sin(obliquity) * Math.sin(eclipticLon),
   ];
-}
-
-/** Sine of the sun's elevation at `point`: 1 overhead, 0 at sunset, negative at night. */
-export function getSunElevationSine(sunDirection: Vector3, point: GeoPoint): number {
-  "worklet";
-  return getDotProduct(sunDirection, toUnitVector(point));
 }

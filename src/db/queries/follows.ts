@@ -29,6 +29,15 @@ export function upsertFollow(
     .run();
 }
 
+/** Lets a follow that the user stopped start by itself again. */
+export function clearFollowStop(database: Database, flightId: string): void {
+  database
+    .update(liveFollows)
+    .set({ state: "waiting" })
+    .where(and(eq(liveFollows.flightId, flightId), eq(liveFollows.state, "stopped")))
+    .run();
+}
+
 /** The first `maxCount` flights with a departure time on or after `date`, earliest first. */
 export function selectScheduledFlightIds(
   database: Database,

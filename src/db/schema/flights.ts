@@ -2,7 +2,7 @@ import { index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core
 
 import type { RouteVertex } from "../../core/geo/geo-point";
 
-export const ROUTE_SOURCES = ["none", "greatCircle", "publicPath", "gps"] as const;
+const ROUTE_SOURCES = ["none", "greatCircle", "publicPath", "gps"] as const;
 
 /** Copies of the airports that flights use, so that a data update cannot orphan a flight. */
 export const airports = sqliteTable("airports", {
