@@ -88,3 +88,8 @@ export function createBrowserFilmMedia(fileStore: FileStore): FilmMedia {
 }
 
 defineAction({ key: "summarizeRenderedFilm", run: summarizeRenderedFilm });
+
+// expo-video's web player does not handle the rejection of play() that an early pause() causes.
+addEventListener("unhandledrejection", (event) => {
+  if (String(event.reason).startsWith("AbortError: The play() request")) event.preventDefault();
+});
