@@ -123,11 +123,13 @@ export const twelveHourClockAndMiles: Scenario = async (app, capture) => {
     prototype.resolvedOptions = function () {
       return { hourCycle: "h12", ...resolvedOptions.call(this) };
     };
+    dispatchEvent(new Event("languagechange"));
   });
   await app.pressButton("Settings");
   await app.page.getByRole("radio", { name: "Miles" }).click();
   await app.goBack();
   await app.runAction("addSampleFlights");
+  await app.page.getByText("11:25 PM").waitFor();
   await capture("flights-us", { isMain: true });
   await app.openFlight({
     route: "JFK-LHR",

@@ -71,7 +71,13 @@ export function GlobeScreen({
         ]}
       >
         <View className="flex-1 items-center justify-center px-18">
-          <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <Text
+            variant="headline"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.85}
+            maxFontSizeMultiplier={1.2}
+          >
             {title}
           </Text>
         </View>
