@@ -29,6 +29,8 @@ export function formatDurationAndDistance(
   distanceKm: number,
   units: Units,
 ): string {
+  // A flight back to its own airport has no known distance until it has a track.
+  if (distanceKm === 0 && durationMin !== null) return formatDuration(durationMin);
   const distance = formatDistance(distanceKm, units);
   return durationMin === null ? distance : `${formatDuration(durationMin)} · ${distance}`;
 }

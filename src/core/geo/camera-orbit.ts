@@ -100,7 +100,9 @@ function getBowedTarget(points: readonly GeoPoint[]): GeoPoint {
 export function getFittingOrbit(points: readonly GeoPoint[], layout: OrbitLayout): Orbit {
   const center = getBowedTarget(points);
   const positions = points.map(toUnitVector);
-  const margin = Math.min(ROUTE_MARGIN, layout.radius / 2);
+  const marginX = Math.min(ROUTE_MARGIN * 1.3, layout.width / 4);
+  // A short, wide view would otherwise have no height left for the route.
+  const marginY = Math.min(ROUTE_MARGIN * 1.4, layout.radius * 0.42);
 
   for (let zoom = MAX_FITTING_ZOOM; zoom > 0; zoom -= ZOOM_STEP) {
     const orbit = { ...center, zoom };
@@ -109,8 +111,8 @@ export function getFittingOrbit(points: readonly GeoPoint[], layout: OrbitLayout
       const { x, y, isVisible } = projectPosition(projection, position);
       return (
         isVisible &&
-        Math.abs(x - layout.width / 2) < layout.width / 2 - margin * 1.3 &&
-        Math.abs(y - layout.centerY) < layout.radius - margin * 1.4
+        Math.abs(x - layout.width / 2) < layout.width / 2 - marginX &&
+        Math.abs(y - layout.centerY) < layout.radius - marginY
       );
     });
     if (isFitting) return orbit;
