@@ -7,3 +7,12 @@ div:has(> input[role="switch"]:checked) > div:nth-child(2) {
 body > div > img {
   display: inline;
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. With `display: none` its rows measure zero, and
+ * FlashList mounts every one of them.
+ */
+div[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
