@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import type { Settings } from "./dependencies.ts";
+
 const positiveIntegerSchema = z.coerce.number().int().positive();
 const APNS_CREDENTIAL_NAMES = [
   "APNS_KEY",
@@ -22,6 +24,8 @@ export const productionConfigSchema = serverConfigSchema
     AERODATABOX_CHANNEL: z.enum(["direct", "rapidapi", "apimarket"]).default("direct"),
     AERODATABOX_REQUESTS_PER_SECOND: positiveIntegerSchema.default(1),
     AERODATABOX_DAILY_CALL_LIMIT: positiveIntegerSchema.default(600),
+    AERODATABOX_DAILY_CALL_LIMIT_PER_INSTALL: positiveIntegerSchema.optional(),
+    AERODATABOX_DAILY_CALL_LIMIT_PER_ADDRESS: positiveIntegerSchema.optional(),
     CONTACT_URL: z.url({ normalize: true }).optional(),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     REQUESTS_PER_MINUTE_PER_INSTALL: positiveIntegerSchema.default(60),
@@ -49,6 +53,20 @@ export const productionConfigSchema = serverConfigSchema
 
 export type ServerConfig = z.infer<typeof serverConfigSchema>;
 export type ProductionConfig = z.infer<typeof productionConfigSchema>;
+
+export function getSettings(config: ProductionConfig): Settings {
+  const dailyLimit = config.AERODATABOX_DAILY_CALL_LIMIT;
+  return {
+    dailyProviderCallLimit: dailyLimit,
+    dailyProviderCallLimitPerInstall:
+      config.AERODATABOX_DAILY_CALL_LIMIT_PER_INSTALL ?? Math.ceil(dailyLimit / 6),
+    dailyProviderCallLimitPerAddress:
+      config.AERODATABOX_DAILY_CALL_LIMIT_PER_ADDRESS ?? Math.ceil(dailyLimit / 3),
+    requestsPerMinutePerInstall: config.REQUESTS_PER_MINUTE_PER_INSTALL,
+    requestsPerMinutePerAddress: config.REQUESTS_PER_MINUTE_PER_ADDRESS,
+    trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+  };
+}
 
 /** An empty variable counts as unset. The error names each bad variable but not its value. */
 export function parseConfig<Config>(

@@ -57,6 +57,8 @@ export interface Upstreams {
 
 export interface Settings {
   dailyProviderCallLimit: number;
+  dailyProviderCallLimitPerInstall: number;
+  dailyProviderCallLimitPerAddress: number;
   requestsPerMinutePerInstall: number;
   requestsPerMinutePerAddress: number;
   trustedProxyCount: number;

@@ -1,5 +1,5 @@
 import { createApp } from "./app.ts";
-import { parseConfig, productionConfigSchema } from "./config.ts";
+import { getSettings, parseConfig, productionConfigSchema } from "./config.ts";
 import { openDatabase } from "./db/client.ts";
 import type { Dependencies } from "./dependencies.ts";
 import { createLogger } from "./logger.ts";
@@ -13,12 +13,7 @@ try {
     ...createUpstreams(config, logger),
     database: openDatabase(config.DATABASE_URL, logger),
     logger,
-    settings: {
-      dailyProviderCallLimit: config.AERODATABOX_DAILY_CALL_LIMIT,
-      requestsPerMinutePerInstall: config.REQUESTS_PER_MINUTE_PER_INSTALL,
-      requestsPerMinutePerAddress: config.REQUESTS_PER_MINUTE_PER_ADDRESS,
-      trustedProxyCount: config.TRUSTED_PROXY_COUNT,
-    },
+    settings: getSettings(config),
     getNow: Date.now,
   };
   await runServer(createApp(dependencies), dependencies, config);

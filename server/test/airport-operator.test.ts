@@ -3,7 +3,7 @@ import { expect } from "vitest";
 import type { HttpMock } from "../dev/mocks/http-mock.ts";
 import { createProviderRow } from "../dev/mocks/provider-rows.ts";
 import { createFollowUpdater } from "../src/core/follow/update-cycle.ts";
-import { test } from "./support/fixtures.ts";
+import { startApi, test } from "./support/fixtures.ts";
 import { postStartToken } from "./support/follow-fixtures.ts";
 
 const DY600_URL = "/lookup?flight=DY600&date=2025-03-02";
@@ -55,6 +55,21 @@ test("refines the provider's times and credits the operator", async ({ api, mock
     ],
     attributions: [{ id: "aerodatabox" }, { text: "Flydata fra Avinor" }],
   });
+});
+
+test("one install's exhausted quota does not cache the operator's legs for others", async ({
+  api,
+  dependencies,
+  mocks,
+}) => {
+  mocks.provider.respond = () => ({ body: [DY600_ROW] });
+  serveBoards(mocks.operator, DY600_BOARDS);
+  const settings = { ...dependencies.settings, dailyProviderCallLimitPerInstall: 1 };
+  const busyApi = await startApi({ ...dependencies, settings });
+  await busyApi.get("/lookup?flight=LH400&date=2025-03-02").expect(200);
+  await busyApi.get(DY600_URL).expect(429);
+
+  expect((await api.get(DY600_URL)).body.legs).toMatchObject([{ aircraftType: "Boeing 747-8" }]);
 });
 
 test("takes a cancellation from the board", async ({ api, mocks }) => {

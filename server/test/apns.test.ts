@@ -2,7 +2,7 @@ import { verify } from "node:crypto";
 
 import { expect } from "vitest";
 
-import { follows } from "../src/db/schema.ts";
+import { follows, pendingEnds } from "../src/db/schema.ts";
 import {
   FLIGHT_ID,
   getProps,
@@ -142,6 +142,7 @@ test("gives up a refused end after five attempts and deletes the follow", async 
 
   expect(apns.pushes).toHaveLength(5);
   expect(await database.$count(follows)).toBe(0);
+  expect(await database.$count(pendingEnds)).toBe(0);
 });
 
 test("drops only the refused token on 410", async ({ api, apns, database, runCycleAt }) => {

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { parseConfig, productionConfigSchema } from "../src/config.ts";
+import { getSettings, parseConfig, productionConfigSchema } from "../src/config.ts";
 
 const REQUIRED_VARIABLES = {
   DATABASE_URL: "postgres://localhost/overwing",
@@ -14,6 +14,21 @@ function parseVariables(variables: NodeJS.ProcessEnv) {
 test("a key and a database address are enough", () => {
   expect(parseVariables({ APNS_KEY: "" })).toMatchObject({ PORT: 8787, TRUSTED_PROXY_COUNT: 0 });
 });
+
+test.each([
+  [{}, 100, 200],
+  [{ AERODATABOX_DAILY_CALL_LIMIT: "6000" }, 1000, 2000],
+  [{ AERODATABOX_DAILY_CALL_LIMIT_PER_INSTALL: "30" }, 30, 200],
+  [{ AERODATABOX_DAILY_CALL_LIMIT_PER_ADDRESS: "600" }, 100, 600],
+])(
+  "%j allows %i daily calls per install and %i per address",
+  (variables, perInstall, perAddress) => {
+    expect(getSettings(parseVariables(variables))).toMatchObject({
+      dailyProviderCallLimitPerInstall: perInstall,
+      dailyProviderCallLimitPerAddress: perAddress,
+    });
+  },
+);
 
 test.each([
   [{ DATABASE_URL: "" }, "DATABASE_URL: Required"],

@@ -1,5 +1,6 @@
 import { expect, vi } from "vitest";
 
+import { getAirport } from "../dev/fakes/simulate-flight.ts";
 import { ApiError } from "../src/core/errors.ts";
 import { follows } from "../src/db/schema.ts";
 import { startApi } from "./support/fixtures.ts";
@@ -234,6 +235,32 @@ test("a diversion changes the arrival airport", async ({ api, apns, runCycleAt }
   await runCycleAt("2025-03-02T20:00Z");
 
   expect(apns.pushes.map((push) => getProps(push).arrivalCode)).toEqual(["DFW", "PHX"]);
+});
+
+test("a landing at an airport that the provider does not report names it and ends the follow", async ({
+  api,
+  apns,
+  dependencies,
+  runCycleAt,
+}) => {
+  await postUpdateToken(api);
+  await runCycleAt("2025-03-02T11:00Z");
+  const timeMs = Date.parse("2025-03-02T12:00Z");
+  const position = { ...getAirport("SNN"), timeMs, isOnGround: true, callsign: null };
+  vi.spyOn(dependencies.adsbNetwork, "fetchPositions").mockImplementation(
+    async ([aircraftHex]) => new Map([[aircraftHex, position]]),
+  );
+
+  await runCycleAt("2025-03-02T12:00Z");
+  await runCycleAt("2025-03-02T12:30Z");
+
+  expect(listEvents(apns.pushes)).toEqual(["update 11:00", "update 12:00", "end 12:30"]);
+  expect(getProps(apns.pushes[1])).toMatchObject({
+    phase: "landed",
+    arrivalCode: "SNN",
+    arrivalTime: "12:00",
+    positionText: "in Shannon",
+  });
 });
 
 test("estimates are pushed while every data source fails", async ({

@@ -18,6 +18,9 @@ const AIRCRAFT = {
 };
 const { lat, lon } = getAirport("JFK");
 const AIRCRAFT_AT_JFK = { ...AIRCRAFT, lat, lon, alt_baro: "ground", seen_pos: 0 };
+const GOOSE_BAY = { lat: 53.32, lon: -60.42 };
+const AIRCRAFT_AT_GOOSE_BAY = { ...AIRCRAFT_AT_JFK, ...GOOSE_BAY };
+const AIRCRAFT_AT_FRA = { ...AIRCRAFT_AT_JFK, lat: 50.04, lon: 8.56 };
 
 const test = baseTest.extend<{
   /** Runs a cycle in which the network reports `aircraft`, and returns the follow's status. */
@@ -132,4 +135,74 @@ test("a flight diverted to an unknown airport stays at its last position", async
     lon: -50,
     source: "estimate",
   });
+});
+
+test.for(["Diverted", "EnRoute"])(
+  "an aircraft on the ground at another airport has landed while the provider says %s",
+  async (status, { pollStatus, mocks }) => {
+    mocks.provider.respond = () => ({ body: [createProviderRow({ status })] });
+    await pollStatus("2025-03-02T15:00Z", [AIRCRAFT]);
+
+    expect(await pollStatus("2025-03-02T16:00Z", [AIRCRAFT_AT_GOOSE_BAY])).toMatchObject({
+      phase: "landed",
+      remainingMin: 0,
+      arrivalAt: "2025-03-02T16:00:00.000Z",
+    });
+  },
+);
+
+test("a landing at another airport keeps its time and position", async ({ pollStatus }) => {
+  await pollStatus("2025-03-02T15:00Z", [AIRCRAFT]);
+  await pollStatus("2025-03-02T16:00Z", [AIRCRAFT_AT_GOOSE_BAY]);
+
+  expect(await pollStatus("2025-03-02T16:20Z", [AIRCRAFT_AT_GOOSE_BAY])).toMatchObject({
+    ...GOOSE_BAY,
+    phase: "landed",
+    arrivalAt: "2025-03-02T16:00:00.000Z",
+  });
+});
+
+test("an aircraft that takes off again from another airport is airborne", async ({
+  pollStatus,
+}) => {
+  await pollStatus("2025-03-02T15:00Z", [AIRCRAFT]);
+  await pollStatus("2025-03-02T16:00Z", [AIRCRAFT_AT_GOOSE_BAY]);
+
+  const status = await pollStatus("2025-03-02T16:25Z", [{ ...AIRCRAFT, ...GOOSE_BAY }]);
+
+  expect(status.phase).toBe("airborne");
+});
+
+test("a diverted aircraft that is back at its departure airport has landed", async ({
+  pollStatus,
+  mocks,
+}) => {
+  mocks.provider.respond = () => ({ body: [createProviderRow({ status: "Diverted" })] });
+  await pollStatus("2025-03-02T10:30Z", [{ ...AIRCRAFT, lat: 51, lon: 5 }]);
+
+  expect((await pollStatus("2025-03-02T11:10Z", [AIRCRAFT_AT_FRA])).phase).toBe("landed");
+});
+
+test("a position from before takeoff is not the landing of a diverted flight", async ({
+  pollStatus,
+  mocks,
+}) => {
+  await pollStatus("2025-03-02T10:00Z", [AIRCRAFT_AT_FRA]);
+  mocks.provider.respond = () => ({ body: [createProviderRow({ status: "Diverted" })] });
+
+  expect((await pollStatus("2025-03-02T12:00Z", [])).phase).toBe("airborne");
+});
+
+test("a parked aircraft that was never seen to fly the leg is not its landing", async ({
+  pollStatus,
+}) => {
+  const aircraft = { ...AIRCRAFT_AT_GOOSE_BAY, flight: undefined };
+
+  expect((await pollStatus("2025-03-02T12:00Z", [aircraft])).phase).toBe("airborne");
+});
+
+test("a ground speed of 0 at cruise altitude is not a landing", async ({ pollStatus }) => {
+  await pollStatus("2025-03-02T15:00Z", [AIRCRAFT]);
+
+  expect((await pollStatus("2025-03-02T15:01Z", [{ ...AIRCRAFT, gs: 0 }])).phase).toBe("airborne");
 });

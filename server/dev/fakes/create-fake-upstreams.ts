@@ -7,6 +7,8 @@ import { createFakeFlightProvider } from "./flight-provider.ts";
 /** Limits that neither end-to-end tests nor benchmarks reach. */
 export const UNLIMITED_SETTINGS: Settings = {
   dailyProviderCallLimit: 1e9,
+  dailyProviderCallLimitPerInstall: 1e9,
+  dailyProviderCallLimitPerAddress: 1e9,
   requestsPerMinutePerInstall: 1e9,
   requestsPerMinutePerAddress: 1e9,
   trustedProxyCount: 0,

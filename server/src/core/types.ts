@@ -39,6 +39,11 @@ export interface LivePosition extends GeoPoint {
   callsign: string | null;
 }
 
+export interface FollowedPosition extends LivePosition {
+  /** An earlier position of the same leg was in the air. */
+  wasAirborne?: boolean;
+}
+
 export interface TracePoint extends LivePosition {
   altM: number | null;
   /** The receiver network's guess that a leg begins here. Often missing, sometimes wrong. */
@@ -48,6 +53,23 @@ export interface TracePoint extends LivePosition {
 export interface TimeRange {
   startMs: number;
   endMs: number;
+}
+
+/** Whose daily quotas a provider call counts toward. */
+export interface Client {
+  installId: string;
+  /**
+   * A 16-bit hash of the network address. It is stored in place of the address, which it cannot
+   * identify. Null for a follow that was last posted before the server kept it.
+   */
+  addressBucket: number | null;
+}
+
+/** Provider calls per UTC day. */
+export interface CallLimits {
+  total: number;
+  perInstall: number;
+  perAddress: number;
 }
 
 export interface FollowKey {

@@ -10,7 +10,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
-import type { LivePosition, LookupResult, TrackedLeg } from "../core/types.ts";
+import type { FollowedPosition, LookupResult, TrackedLeg } from "../core/types.ts";
 import type { FlightActivityProps } from "../schemas/follow.ts";
 import type { PathPoint } from "../schemas/path.ts";
 
@@ -40,13 +40,29 @@ export const providerUsage = pgTable("provider_usage", {
   callCount: integer().notNull(),
 });
 
+/** The share of `providerUsage` of each install and address bucket. Deleted after its day. */
+export const clientUsage = pgTable(
+  "client_usage",
+  {
+    utcDate: date().notNull(),
+    scope: text({ enum: ["install", "address"] }).notNull(),
+    clientKey: text().notNull(),
+    callCount: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.utcDate, table.scope, table.clientKey] })],
+);
+
 /** One row per leg, however many installs follow it. */
 export const followedLegs = pgTable(
   "followed_legs",
   {
     lookupId: text().primaryKey(),
-    leg: json().$type<TrackedLeg>().notNull(),
-    lastPosition: json().$type<LivePosition>(),
+    /** Null from the expiry of the data until a refresh succeeds. */
+    leg: json().$type<TrackedLeg>(),
+    lastPosition: json().$type<FollowedPosition>(),
+    /** When `leg` was received. */
+    fetchedAt: timestamp(WITH_TIME_ZONE).notNull().defaultNow(),
+    /** The last attempt to refresh `leg`, successful or not. */
     refreshedAt: timestamp(WITH_TIME_ZONE).notNull(),
     /** Also the lease: an update cycle moves it forward while it works on the leg. */
     nextCycleAt: timestamp(WITH_TIME_ZONE).notNull(),
@@ -63,6 +79,7 @@ export const follows = pgTable(
     lookupId: text()
       .notNull()
       .references(() => followedLegs.lookupId),
+    addressBucket: integer(),
     startToken: text(),
     updateToken: text(),
     /** Null until the server starts an activity or the app reports one. */
@@ -78,5 +95,16 @@ export const follows = pgTable(
   ],
 );
 
-export type FollowedLeg = typeof followedLegs.$inferSelect;
+/** The activities whose end push APNs has not yet accepted. */
+export const pendingEnds = pgTable("pending_ends", {
+  token: text().primaryKey(),
+  props: json().$type<FlightActivityProps>().notNull(),
+  failureCount: integer().notNull().default(0),
+  /** Also the lease: an update cycle moves it forward while it sends the push. */
+  dueAt: timestamp(WITH_TIME_ZONE).notNull(),
+});
+
+export type StoredLeg = typeof followedLegs.$inferSelect;
+export type FollowedLeg = StoredLeg & { leg: TrackedLeg };
+export type PendingEnd = typeof pendingEnds.$inferSelect;
 export type Follow = typeof follows.$inferSelect;

@@ -4,6 +4,7 @@ import { endFollow, getFollow, saveFollow } from "../core/follow/follows.ts";
 import type { LegFinder } from "../core/lookup/leg-finder.ts";
 import type { FollowKey } from "../core/types.ts";
 import type { Dependencies } from "../dependencies.ts";
+import { getClient } from "../middleware/client.ts";
 import { getInstallId } from "../middleware/install-id.ts";
 import { followParamsSchema, followRequestSchema } from "../schemas/follow.ts";
 import { applyDeadline } from "./deadline.ts";
@@ -15,10 +16,7 @@ function getFollowKey(request: Request): FollowKey {
 export function createFollowRouter(dependencies: Dependencies, legFinder: LegFinder): Router {
   return Router()
     .post("/follow", express.json({ limit: "2kb" }), async (request, response) => {
-      const follow = {
-        ...followRequestSchema.parse(request.body),
-        installId: getInstallId(request),
-      };
+      const follow = { ...followRequestSchema.parse(request.body), ...getClient(request) };
       response.json(await applyDeadline(saveFollow(dependencies, legFinder, follow)));
     })
     .get("/follow/:flightId", async (request, response) => {

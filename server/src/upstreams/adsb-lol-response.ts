@@ -10,6 +10,8 @@ import { latitudeSchema, longitudeSchema } from "../schemas/common.ts";
 const METERS_PER_FOOT = 0.3048;
 const NEW_LEG_FLAG = 2;
 const MAX_TAXI_SPEED_KNOTS = 40;
+/** Above the highest airport. */
+const MAX_TAXI_ALTITUDE_FEET = 16_000;
 const MAX_TIME_MS = Date.parse("2200-01-01");
 const MAX_POSITION_AGE_SEC = 86_400;
 const GZIP_SIGNATURE = Buffer.from([0x1f, 0x8b]);
@@ -80,9 +82,10 @@ export function parseLivePositions(bytes: Buffer): [string, LivePosition][] {
     ({ hex, flight, lat, lon, alt_baro, gs, seen_pos }): [string, LivePosition][] => {
       if (lat === undefined || lon === undefined || seen_pos === undefined) return [];
       const timeMs = Math.round(now - seen_pos * SECOND_MS);
-      return [
-        [hex, { lat, lon, timeMs, isOnGround: isOnGround(alt_baro, gs), callsign: flight || null }],
-      ];
+      // A jammed receiver reports a speed near 0 in cruise, which must not end a follow.
+      const isAboveAirports = typeof alt_baro === "number" && alt_baro > MAX_TAXI_ALTITUDE_FEET;
+      const isLanded = !isAboveAirports && isOnGround(alt_baro, gs);
+      return [[hex, { lat, lon, timeMs, isOnGround: isLanded, callsign: flight || null }]];
     },
   );
 }

@@ -56,7 +56,7 @@ export const test = baseTest.extend<Fixtures>({
     const database = openDatabase(databaseUrl, logger);
     await applyMigrations(database);
     await database.execute(
-      sql`truncate cached_lookups, cached_paths, provider_usage, follows, followed_legs`,
+      sql`truncate cached_lookups, cached_paths, provider_usage, client_usage, follows, followed_legs, pending_ends`,
     );
     await provide(database);
     await database.$client.end();

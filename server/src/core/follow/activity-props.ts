@@ -2,10 +2,24 @@ import { DateTime } from "luxon";
 
 import type { FlightActivityProps, FollowStatus } from "../../schemas/follow.ts";
 import type { Leg } from "../../schemas/lookup.ts";
-import { getAirportCode } from "../airports.ts";
+import { findAirportAt, getAirportCode } from "../airports.ts";
 import { DAY_MS, formatDate, MINUTE_MS } from "../time.ts";
 import { describePosition } from "./describe-position.ts";
-import { isDestinationUnknown } from "./flight-status.ts";
+import { findUnplannedLanding, type FlightState, isDestinationUnknown } from "./flight-status.ts";
+
+/** The leg as a diversion to where the aircraft is on the ground, if that is another airport. */
+function getFlownLeg(state: FlightState): Leg {
+  const { leg } = state;
+  const landing = findUnplannedLanding(state);
+  if (!landing) return leg;
+  const airport = findAirportAt(landing);
+  return {
+    ...leg,
+    status: "diverted",
+    arrivalAirport: airport ?? leg.arrivalAirport,
+    scheduledArrivalAirport: airport ? leg.arrivalAirport : null,
+  };
+}
 
 function getPositionText(leg: Leg, status: FollowStatus): string {
   if (status.phase === "airborne" || isDestinationUnknown(leg)) return describePosition(status);
@@ -13,7 +27,8 @@ function getPositionText(leg: Leg, status: FollowStatus): string {
   return `in ${airport.city ?? airport.name}`;
 }
 
-export function createActivityProps(leg: Leg, status: FollowStatus): FlightActivityProps {
+export function createActivityProps(state: FlightState, status: FollowStatus): FlightActivityProps {
+  const leg = getFlownLeg(state);
   const departureAtMs = Date.parse(status.departureAt);
   const arrivalAtMs = Date.parse(status.arrivalAt);
   const departureZone = leg.departureAirport.tz;

@@ -1,5 +1,6 @@
 import type { FlightPhase, FollowStatus } from "../../schemas/follow.ts";
 import type { Leg } from "../../schemas/lookup.ts";
+import { AIRPORT_RADIUS_KM } from "../airports.ts";
 import { type GeoPoint, getDistanceKm, interpolateGreatCircle } from "../geo.ts";
 import {
   CRUISE_SPEED_KM_PER_MS,
@@ -8,28 +9,45 @@ import {
   hasReportedLanding,
 } from "../leg-times.ts";
 import { formatInstant, MINUTE_MS } from "../time.ts";
-import type { LivePosition } from "../types.ts";
+import type { FollowedPosition, LivePosition } from "../types.ts";
 
 export const LIVE_MAX_AGE_MS = 15 * MINUTE_MS;
 /** Following begins this long before departure and ends this long after arrival. */
 export const FOLLOW_MARGIN_MS = 30 * MINUTE_MS;
 /** An aircraft that is still received has not landed, however close it is. */
 const MIN_APPROACH_DURATION_MS = 5 * MINUTE_MS;
-const AIRPORT_RADIUS_KM = 10;
 
 export interface FlightState {
   leg: Leg;
-  lastPosition: LivePosition | null;
+  lastPosition: FollowedPosition | null;
 }
 
 export function isParkedAt(position: LivePosition | null, airport: GeoPoint): boolean {
   return !!position?.isOnGround && getDistanceKm(position, airport) <= AIRPORT_RADIUS_KM;
 }
 
-export function hasObservedLanding({ leg, lastPosition }: FlightState): boolean {
+export function isParkedAtDestination({ leg, lastPosition }: FlightState): boolean {
   return (
     isParkedAt(lastPosition, leg.arrivalAirport) && !isParkedAt(lastPosition, leg.departureAirport)
   );
+}
+
+/** The position at which the aircraft has landed, if that is not at `arrivalAirport`. */
+export function findUnplannedLanding(state: FlightState): FollowedPosition | null {
+  const { leg, lastPosition } = state;
+  if (!lastPosition?.isOnGround || isParkedAtDestination(state)) return null;
+  const isAwayFromOrigin = !isParkedAt(lastPosition, leg.departureAirport);
+  // Either sign alone can mislead: the provider may name a parked aircraft that it has replaced,
+  // and a late inbound leg also flies to the origin. A reported diversion confirms each of them.
+  const hasLanded =
+    leg.status === "diverted"
+      ? isAwayFromOrigin || lastPosition.wasAirborne
+      : isAwayFromOrigin && lastPosition.wasAirborne;
+  return hasLanded ? lastPosition : null;
+}
+
+export function hasObservedLanding(state: FlightState): boolean {
+  return isParkedAtDestination(state) || findUnplannedLanding(state) !== null;
 }
 
 /** `arrivalAirport` is then still the planned airport, where the flight will not land. */
@@ -70,14 +88,15 @@ function isLive(position: LivePosition | null, nowMs: number): position is LiveP
 
 /** Moves from the last known point toward the arrival airport by elapsed over total time. */
 function estimatePoint(
-  { leg, lastPosition }: FlightState,
+  state: FlightState,
   phase: FlightPhase,
   arrivalMs: number,
   nowMs: number,
 ): GeoPoint {
+  const { leg, lastPosition } = state;
   if (phase === "scheduled" || phase === "cancelled") return leg.departureAirport;
   if (lastPosition && isDestinationUnknown(leg)) return lastPosition;
-  if (phase === "landed") return leg.arrivalAirport;
+  if (phase === "landed") return findUnplannedLanding(state) ?? leg.arrivalAirport;
   const departure = { ...leg.departureAirport, timeMs: getExpectedDepartureMs(leg) };
   const origin = lastPosition?.isOnGround === false ? lastPosition : departure;
   const fraction = (nowMs - origin.timeMs) / (arrivalMs - origin.timeMs);

@@ -10,8 +10,9 @@ import type { Dependencies } from "../../dependencies.ts";
 import type { FollowRequest, FollowResponse } from "../../schemas/follow.ts";
 import { ApiError } from "../errors.ts";
 import type { LegFinder } from "../lookup/leg-finder.ts";
-import type { FollowKey } from "../types.ts";
+import type { Client, FollowKey } from "../types.ts";
 import { getFlightStatus, hasFlightEnded } from "./flight-status.ts";
+import { hasData } from "./refresh-times.ts";
 
 export const MAX_FOLLOWS_PER_INSTALL = 20;
 
@@ -53,15 +54,17 @@ async function loadFollowedLeg(
   { database }: Dependencies,
   legFinder: LegFinder,
   lookupId: string,
+  client: Client,
   now: Date,
 ): Promise<FollowedLeg> {
   const storedLeg = await selectFollowedLeg(database, lookupId);
-  if (storedLeg) return { ...storedLeg, lastFollowedAt: now };
-  const { leg } = await legFinder.getLeg(lookupId);
+  if (storedLeg && hasData(storedLeg)) return { ...storedLeg, lastFollowedAt: now };
+  const { leg } = await legFinder.getLeg(lookupId, [client]);
   return {
     lookupId,
     leg,
     lastPosition: null,
+    fetchedAt: now,
     refreshedAt: now,
     nextCycleAt: now,
     lastFollowedAt: now,
@@ -71,11 +74,12 @@ async function loadFollowedLeg(
 export async function saveFollow(
   dependencies: Dependencies,
   legFinder: LegFinder,
-  request: FollowRequest & FollowKey,
+  request: FollowRequest & Client,
 ): Promise<FollowResponse> {
-  const { installId, flightId, lookupId } = request;
+  const { installId, addressBucket, flightId, lookupId } = request;
+  const client = { installId, addressBucket };
   const now = new Date(dependencies.getNow());
-  const followedLeg = await loadFollowedLeg(dependencies, legFinder, lookupId, now);
+  const followedLeg = await loadFollowedLeg(dependencies, legFinder, lookupId, client, now);
   const status = getFlightStatus(followedLeg, now.getTime());
   if (hasFlightEnded(status, now.getTime())) {
     throw new ApiError("flight_ended", `${lookupId} is ${status.phase}`);
@@ -85,7 +89,10 @@ export async function saveFollow(
     key: { installId, flightId },
     followedLeg,
     maxFollowCount: MAX_FOLLOWS_PER_INSTALL,
-    getChanges: (existingFollow) => getFollowChanges(request, existingFollow, now),
+    getChanges: (existingFollow) => ({
+      ...getFollowChanges(request, existingFollow, now),
+      addressBucket,
+    }),
   });
   if (!isSaved) {
     const message = `An install can follow at most ${MAX_FOLLOWS_PER_INSTALL} flights`;
@@ -101,6 +108,10 @@ export async function getFollow(
   const followedLeg = await selectLegOfFollow(database, key);
   if (!followedLeg) {
     throw new ApiError("follow_not_found", `This install does not follow flight ${key.flightId}`);
+  }
+  // The app answers this code by posting the follow again, which fetches the leg.
+  if (!hasData(followedLeg)) {
+    throw new ApiError("follow_not_found", `The data of flight ${key.flightId} has expired`);
   }
   const status = getFlightStatus(followedLeg, getNow());
   return { flightId: key.flightId, lookupId: followedLeg.lookupId, status };

@@ -3,21 +3,15 @@ import type { Follow } from "../../db/schema.ts";
 import type { Dependencies, PushOutcome } from "../../dependencies.ts";
 import type { FlightActivityProps } from "../../schemas/follow.ts";
 import { HOUR_MS, MINUTE_MS } from "../time.ts";
-import {
-  type ActivityPush,
-  createEndPush,
-  createStartPush,
-  createUpdatePush,
-} from "./activity-push.ts";
+import { type ActivityPush, createStartPush, createUpdatePush } from "./activity-push.ts";
 import { FOLLOW_MARGIN_MS } from "./flight-status.ts";
+import { queueEnd } from "./pending-ends.ts";
+import { getBackoffMs, isRetryable } from "./push-backoff.ts";
 
 /** iOS ends an activity after 8 hours. */
 const RENEWAL_INTERVAL_MS = 7.75 * HOUR_MS;
 /** A third of the time until an activity turns stale, so two pushes can be lost. */
 const UPDATE_INTERVAL_MS = 5 * MINUTE_MS;
-/** Also Apple's advice for the wait after a 5xx response. */
-const MAX_BACKOFF_MS = 15 * MINUTE_MS;
-const MAX_END_ATTEMPT_COUNT = 5;
 
 export interface ActivityContext {
   props: FlightActivityProps;
@@ -65,12 +59,10 @@ async function deliverPush(
   const outcome = await pushSender.sendPush(push, token);
   if (outcome === "token_expired") {
     await clearToken(database, follow, token);
-  } else if (outcome !== "sent") {
-    const backoffMs =
-      outcome === "service_unavailable" ? MAX_BACKOFF_MS : 2 * MINUTE_MS * 2 ** follow.failureCount;
+  } else if (isRetryable(outcome)) {
     await updateFollow(database, follow, {
       failureCount: follow.failureCount + 1,
-      retryAt: new Date(getNow() + Math.min(backoffMs, MAX_BACKOFF_MS)),
+      retryAt: new Date(getNow() + getBackoffMs(outcome, follow.failureCount)),
     });
   }
   return outcome;
@@ -94,7 +86,7 @@ export async function pushActivity(
     if ((await deliverPush(dependencies, follow, startPush, startToken)) !== "sent") return;
     await updateFollow(database, follow, { ...pushedState, activityStartedAt: now });
     if (updateToken) {
-      await dependencies.pushSender?.sendPush(createEndPush(props, nowMs), updateToken);
+      await queueEnd(dependencies, updateToken, props, now);
       await clearToken(database, follow, updateToken);
     }
     return;
@@ -108,18 +100,14 @@ export async function pushActivity(
   }
 }
 
-/** Ends the activity, then deletes the follow with its tokens. A failed push is retried first. */
+/** Queues the end of the activity, for after any backoff, and deletes the follow. */
 export async function endActivity(
   dependencies: Dependencies,
   follow: Follow,
   { props, nowMs }: ActivityContext,
 ): Promise<void> {
-  if (dependencies.pushSender && follow.updateToken) {
-    if (isBackingOff(follow, nowMs)) return;
-    const endPush = createEndPush(props, nowMs);
-    const outcome = await deliverPush(dependencies, follow, endPush, follow.updateToken);
-    const isRetryable = outcome === "failed" || outcome === "service_unavailable";
-    if (isRetryable && follow.failureCount + 1 < MAX_END_ATTEMPT_COUNT) return;
+  if (follow.updateToken) {
+    await queueEnd(dependencies, follow.updateToken, props, follow.retryAt ?? new Date(nowMs));
   }
   await deleteFollow(dependencies.database, follow, follow.lookupId);
 }

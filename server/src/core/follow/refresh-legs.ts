@@ -1,71 +1,85 @@
 import pMap from "p-map";
 
-import type { FollowedLeg } from "../../db/schema.ts";
+import { selectClientsOfLeg } from "../../db/queries/follows.ts";
+import type { FollowedLeg, StoredLeg } from "../../db/schema.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import { getExpectedDepartureMs, hasReportedLanding } from "../leg-times.ts";
 import type { LegFinder } from "../lookup/leg-finder.ts";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../time.ts";
-import type { LivePosition } from "../types.ts";
+import { DAY_MS } from "../time.ts";
+import type { LivePosition, TrackedLeg } from "../types.ts";
 import {
-  getFlightStatus,
   getFollowStartMs,
   hasObservedLanding,
   isParkedAt,
+  isParkedAtDestination,
 } from "./flight-status.ts";
+import { dropExpiredData, getNextRefreshMs } from "./refresh-times.ts";
 
 /** Bounds a cycle at the provider's lowest rate of one call a second. The stalest legs go first. */
 const MAX_REFRESH_COUNT = 40;
 /** Leaves room in the provider's queue for people who are waiting for a lookup. */
 const REFRESH_CONCURRENCY = 2;
+/** An aircraft reported earlier than this before the flight could outlast the 7-day limit. */
+const AIRCRAFT_CARRYOVER_MS = 3 * DAY_MS;
 
-/** Each refresh is a paid call, so it is frequent only near departure and arrival. */
-export function getNextRefreshMs(followedLeg: FollowedLeg): number {
-  const refreshedAtMs = followedLeg.refreshedAt.getTime();
-  const followStartMs = getFollowStartMs(followedLeg.leg);
-  // Stored provider data must stay under 7 days old.
-  if (refreshedAtMs < followStartMs - DAY_MS) {
-    return Math.min(refreshedAtMs + 5 * DAY_MS, followStartMs - DAY_MS);
-  }
-  if (refreshedAtMs < followStartMs) return followStartMs;
-  const { phase, remainingMin } = getFlightStatus(followedLeg, refreshedAtMs);
-  const isCruising = followedLeg.leg.actualDep && phase === "airborne" && remainingMin > 90;
-  return refreshedAtMs + (isCruising ? HOUR_MS : 10 * MINUTE_MS);
+/** The airport operator's legs, and some of the provider's, identify no aircraft. */
+function keepKnownAircraft(leg: TrackedLeg, previous: StoredLeg): TrackedLeg {
+  const isRecent = previous.fetchedAt.getTime() >= getFollowStartMs(leg) - AIRCRAFT_CARRYOVER_MS;
+  if (leg.aircraftHex || !previous.leg || !isRecent) return leg;
+  return { ...leg, aircraftHex: previous.leg.aircraftHex, callsign: previous.leg.callsign };
 }
 
-/** Takes delays, cancellations and aircraft changes from the provider. A failure keeps old data. */
+function isRefreshDue(storedLeg: StoredLeg, nowMs: number): boolean {
+  if (storedLeg.leg && hasReportedLanding(storedLeg.leg)) return false;
+  return getNextRefreshMs(storedLeg) <= nowMs;
+}
+
+/**
+ * Takes delays, cancellations and aircraft changes from the provider. A failure keeps the old data
+ * until it expires.
+ */
 export async function refreshSchedules(
-  { logger, getNow }: Dependencies,
+  { database, logger, getNow }: Dependencies,
   legFinder: LegFinder,
-  followedLegs: FollowedLeg[],
-): Promise<FollowedLeg[]> {
+  storedLegs: StoredLeg[],
+): Promise<StoredLeg[]> {
   const nowMs = getNow();
   const dueLegs = new Set(
-    followedLegs
-      .filter((row) => !hasReportedLanding(row.leg) && getNextRefreshMs(row) <= nowMs)
+    storedLegs
+      .filter((row) => isRefreshDue(row, nowMs))
       .toSorted((a, b) => a.refreshedAt.getTime() - b.refreshedAt.getTime())
       .slice(0, MAX_REFRESH_COUNT),
   );
 
-  async function refreshSchedule(followedLeg: FollowedLeg): Promise<FollowedLeg> {
-    if (!dueLegs.has(followedLeg)) return followedLeg;
-    const refreshedAt = new Date(nowMs);
+  async function refreshSchedule(storedLeg: StoredLeg): Promise<StoredLeg> {
+    if (!dueLegs.has(storedLeg)) return storedLeg;
+    const { lookupId } = storedLeg;
+    const now = new Date(nowMs);
     try {
-      const { leg } = await legFinder.getLeg(followedLeg.lookupId);
-      // The airport operator's legs, and some of the provider's, identify no aircraft.
-      const { aircraftHex, callsign } = leg.aircraftHex ? leg : followedLeg.leg;
-      return { ...followedLeg, leg: { ...leg, aircraftHex, callsign }, refreshedAt };
+      const followers = await selectClientsOfLeg(database, lookupId);
+      const { leg } = await legFinder.getLeg(lookupId, followers);
+      return {
+        ...storedLeg,
+        leg: keepKnownAircraft(leg, storedLeg),
+        fetchedAt: now,
+        refreshedAt: now,
+      };
     } catch (error) {
       logger.warn({ err: error }, "Could not refresh a followed leg");
-      return { ...followedLeg, refreshedAt };
+      return { ...storedLeg, refreshedAt: now };
     }
   }
-  return pMap(followedLegs, refreshSchedule, { concurrency: REFRESH_CONCURRENCY });
+  const refreshedLegs = await pMap(storedLegs, refreshSchedule, {
+    concurrency: REFRESH_CONCURRENCY,
+  });
+  return refreshedLegs.map((row) => dropExpiredData(row, nowMs));
 }
 
+/** An aircraft that has landed at another airport is still polled, because it may continue. */
 function isTrackable(followedLeg: FollowedLeg, nowMs: number): boolean {
   const { leg } = followedLeg;
-  const hasLanded = hasReportedLanding(leg) || hasObservedLanding(followedLeg);
-  return nowMs >= getFollowStartMs(leg) && leg.status !== "cancelled" && !hasLanded;
+  const hasArrived = hasReportedLanding(leg) || isParkedAtDestination(followedLeg);
+  return nowMs >= getFollowStartMs(leg) && leg.status !== "cancelled" && !hasArrived;
 }
 
 /** The aircraft also flies the legs before and after this one, at times with the same callsign. */
@@ -98,8 +112,12 @@ export async function refreshPositions(
     if (!position || !trackableLegs.has(followedLeg) || !isPositionOfLeg(position, followedLeg)) {
       return followedLeg;
     }
+    // The first position on the ground is the time of the landing.
+    if (position.isOnGround && hasObservedLanding(followedLeg)) return followedLeg;
     // A wrong upstream clock must not keep a position live or postpone the arrival.
     const timeMs = Math.min(position.timeMs, getNow());
-    return { ...followedLeg, lastPosition: { ...position, timeMs } };
+    const previous = followedLeg.lastPosition;
+    const wasAirborne = previous !== null && (previous.wasAirborne || !previous.isOnGround);
+    return { ...followedLeg, lastPosition: { ...position, timeMs, wasAirborne } };
   });
 }

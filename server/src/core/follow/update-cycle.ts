@@ -1,16 +1,22 @@
 import pMap from "p-map";
 
 import { claimDueLegs, releaseLeg } from "../../db/queries/followed-legs.ts";
-import { selectFollowsOfLeg, selectLegsOfFollowers } from "../../db/queries/follows.ts";
-import type { FollowedLeg } from "../../db/schema.ts";
+import {
+  deleteFollowsOfLeg,
+  selectFollowsOfLeg,
+  selectLegsOfFollowers,
+} from "../../db/queries/follows.ts";
+import type { FollowedLeg, StoredLeg } from "../../db/schema.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import type { Leg } from "../../schemas/lookup.ts";
 import { createLegFinder } from "../lookup/leg-finder.ts";
 import { MINUTE_MS, SECOND_MS } from "../time.ts";
 import { createActivityProps } from "./activity-props.ts";
 import { getFlightStatus, getFollowStartMs, hasFlightEnded } from "./flight-status.ts";
+import { deliverDueEnds } from "./pending-ends.ts";
 import { endActivity, pushActivity } from "./push-activity.ts";
-import { getNextRefreshMs, refreshPositions, refreshSchedules } from "./refresh-legs.ts";
+import { refreshPositions, refreshSchedules } from "./refresh-legs.ts";
+import { getDataExpiryMs, getDepartureRange, getNextRefreshMs, hasData } from "./refresh-times.ts";
 
 /** Longer than any cycle. After a crash, another instance takes the legs over when it ends. */
 const LEASE_DURATION_MS = 5 * MINUTE_MS;
@@ -28,6 +34,7 @@ async function findConnectingInstallIds(
 ): Promise<Set<string>> {
   const rows = (await selectLegsOfFollowers(database, leg.lookupId)).filter(
     ({ leg: nextLeg }) =>
+      nextLeg !== null &&
       nextLeg.schedDep > leg.schedDep &&
       nextLeg.status !== "cancelled" &&
       getFollowStartMs(nextLeg) <= getNow(),
@@ -42,7 +49,7 @@ async function notifyFollowers(
   const { leg, lookupId } = followedLeg;
   const nowMs = dependencies.getNow();
   const status = getFlightStatus(followedLeg, nowMs);
-  const props = createActivityProps(leg, status);
+  const props = createActivityProps(followedLeg, status);
   const context = { props, followStartMs: getFollowStartMs(leg), nowMs };
   const hasEnded = hasFlightEnded(status, nowMs);
   const connectingInstallIds =
@@ -60,9 +67,23 @@ async function notifyFollowers(
 
 async function updateLeg(dependencies: Dependencies, followedLeg: FollowedLeg): Promise<void> {
   await notifyFollowers(dependencies, followedLeg);
-  const dueMs = Math.min(getFollowStartMs(followedLeg.leg), getNextRefreshMs(followedLeg));
+  const dueMs = Math.min(
+    getFollowStartMs(followedLeg.leg),
+    getNextRefreshMs(followedLeg),
+    getDataExpiryMs(followedLeg),
+  );
   const nextCycleMs = Math.max(dueMs, dependencies.getNow() + MIN_CYCLE_INTERVAL_MS);
   await releaseLeg(dependencies.database, followedLeg, new Date(nextCycleMs));
+}
+
+/** A leg whose data has expired keeps its follows, in case a refresh succeeds before departure. */
+async function updateLegWithoutData(
+  { database, getNow }: Dependencies,
+  storedLeg: StoredLeg,
+): Promise<void> {
+  const { lookupId } = storedLeg;
+  if (getNow() >= getDepartureRange(lookupId).endMs) await deleteFollowsOfLeg(database, lookupId);
+  await releaseLeg(database, storedLeg, new Date(getNextRefreshMs(storedLeg)));
 }
 
 /** Returns the function that runs one update cycle over all followed legs that are due. */
@@ -75,13 +96,20 @@ export function createFollowUpdater(dependencies: Dependencies): () => Promise<v
     const leaseEnd = new Date(getNow() + LEASE_DURATION_MS);
     const claimedLegs = await claimDueLegs(database, new Date(getNow()), leaseEnd);
     const refreshedLegs = await refreshSchedules(dependencies, legFinder, claimedLegs);
+    const trackedLegs = await refreshPositions(dependencies, refreshedLegs.filter(hasData));
+    const legsWithoutData = refreshedLegs.filter((row) => !hasData(row));
     await pMap(
-      await refreshPositions(dependencies, refreshedLegs),
-      (followedLeg) =>
-        updateLeg(dependencies, followedLeg).catch((error) =>
-          logger.error({ err: error }, "Could not update a followed leg"),
-        ),
+      [...trackedLegs, ...legsWithoutData],
+      async (row) => {
+        try {
+          if (hasData(row)) await updateLeg(dependencies, row);
+          else await updateLegWithoutData(dependencies, row);
+        } catch (error) {
+          logger.error({ err: error }, "Could not update a followed leg");
+        }
+      },
       { concurrency: LEG_CONCURRENCY },
     );
+    await deliverDueEnds(dependencies, new Date(getNow() + LEASE_DURATION_MS));
   };
 }

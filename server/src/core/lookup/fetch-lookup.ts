@@ -3,7 +3,7 @@ import type { Dependencies } from "../../dependencies.ts";
 import { ApiError } from "../errors.ts";
 import type { FlightQuery } from "../lookup-id.ts";
 import { formatDate } from "../time.ts";
-import type { LookupResult, ReportedLeg } from "../types.ts";
+import type { CallLimits, Client, LookupResult, ReportedLeg } from "../types.ts";
 import { assembleLegs } from "./assemble-legs.ts";
 import { fetchDomesticLegs, isDateCovered, refineLeg } from "./operator-legs.ts";
 
@@ -12,16 +12,24 @@ export interface FetchedLookup extends LookupResult {
   isPartial: boolean;
 }
 
+export function isQuotaError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === "rate_limited";
+}
+
 async function fetchProviderLegs(
-  dependencies: Dependencies,
+  { database, flightProvider, getNow }: Dependencies,
   query: FlightQuery,
-  dailyCallLimit: number,
+  limits: CallLimits,
+  clients: Client[],
 ): Promise<ReportedLeg[]> {
-  const utcDate = formatDate(dependencies.getNow(), "UTC");
-  if (!(await reserveProviderCall(dependencies.database, utcDate, dailyCallLimit))) {
+  const outcome = await reserveProviderCall(database, formatDate(getNow(), "UTC"), limits, clients);
+  if (outcome === "quota_exhausted") {
+    throw new ApiError("rate_limited", "The daily quota of this install or address is used up");
+  }
+  if (outcome === "budget_exhausted") {
     throw new ApiError("upstream_budget_exhausted", "The daily flight data budget is used up");
   }
-  return dependencies.flightProvider.fetchLegs(query);
+  return flightProvider.fetchLegs(query);
 }
 
 async function refineLookup(
@@ -64,13 +72,15 @@ async function fetchDomesticLookup(
 export async function fetchLookup(
   dependencies: Dependencies,
   query: FlightQuery,
-  dailyCallLimit: number,
+  limits: CallLimits,
+  clients: Client[],
 ): Promise<FetchedLookup> {
   let reports: ReportedLeg[];
   try {
-    reports = await fetchProviderLegs(dependencies, query, dailyCallLimit);
+    reports = await fetchProviderLegs(dependencies, query, limits, clients);
   } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
+    // The fallback is cached for all clients, so one client's quota must not cause it.
+    if (!(error instanceof ApiError) || isQuotaError(error)) throw error;
     const domesticLookup = await fetchDomesticLookup(dependencies, query);
     if (domesticLookup.legs.length === 0) throw error;
     dependencies.logger.warn({ err: error }, "Provider failed; using the airport operator's legs");

@@ -5,11 +5,11 @@ import { createCoalescer } from "../coalesce.ts";
 import { ApiError } from "../errors.ts";
 import { hasReportedLanding } from "../leg-times.ts";
 import { LANDED_CACHE_TTL_MS, type LegFinder, toPublicLeg } from "../lookup/leg-finder.ts";
-import type { TrackedLeg } from "../types.ts";
+import type { Client, TrackedLeg } from "../types.ts";
 import { extractPath, getTraceRange } from "./extract-path.ts";
 
 export interface PathFinder {
-  getPath(lookupId: string): Promise<PathResponse>;
+  getPath(lookupId: string, client: Client): Promise<PathResponse>;
 }
 
 export function createPathFinder(
@@ -33,8 +33,8 @@ export function createPathFinder(
   }
 
   return {
-    async getPath(lookupId) {
-      const { leg, attributions, hasProviderFailed } = await legFinder.getLeg(lookupId);
+    async getPath(lookupId, client) {
+      const { leg, attributions, hasProviderFailed } = await legFinder.getLeg(lookupId, [client]);
       if (leg.status === "cancelled") {
         throw new ApiError("path_not_found", `${lookupId} was cancelled`);
       }

@@ -1,7 +1,7 @@
 import { and, eq, exists, inArray, lt, lte, not, type SQL } from "drizzle-orm";
 
 import type { Database } from "../client.ts";
-import { type FollowedLeg, followedLegs, follows } from "../schema.ts";
+import { followedLegs, follows, type StoredLeg } from "../schema.ts";
 
 function hasFollows(database: Database): SQL {
   return exists(database.select().from(follows).where(eq(follows.lookupId, followedLegs.lookupId)));
@@ -10,7 +10,7 @@ function hasFollows(database: Database): SQL {
 export async function selectFollowedLeg(
   database: Database,
   lookupId: string,
-): Promise<FollowedLeg | undefined> {
+): Promise<StoredLeg | undefined> {
   const rows = await database
     .select()
     .from(followedLegs)
@@ -19,11 +19,7 @@ export async function selectFollowedLeg(
 }
 
 /** Leases every due leg in one statement, so that concurrent cycles never get the same one. */
-export function claimDueLegs(
-  database: Database,
-  now: Date,
-  leaseEnd: Date,
-): Promise<FollowedLeg[]> {
+export function claimDueLegs(database: Database, now: Date, leaseEnd: Date): Promise<StoredLeg[]> {
   const dueLookupIds = database
     .select({ lookupId: followedLegs.lookupId })
     .from(followedLegs)
@@ -38,12 +34,12 @@ export function claimDueLegs(
 
 export async function releaseLeg(
   database: Database,
-  { lookupId, leg, lastPosition, refreshedAt }: FollowedLeg,
+  { lookupId, leg, lastPosition, fetchedAt, refreshedAt }: StoredLeg,
   nextCycleAt: Date,
 ): Promise<void> {
   await database
     .update(followedLegs)
-    .set({ leg, lastPosition, refreshedAt, nextCycleAt })
+    .set({ leg, lastPosition, fetchedAt, refreshedAt, nextCycleAt })
     .where(eq(followedLegs.lookupId, lookupId));
 }
 

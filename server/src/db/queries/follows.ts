@@ -1,8 +1,8 @@
-import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, inArray, isNull, type SQL, sql } from "drizzle-orm";
 
-import type { FollowKey } from "../../core/types.ts";
+import type { Client, FollowKey } from "../../core/types.ts";
 import { type Database, runExclusively } from "../client.ts";
-import { type Follow, type FollowedLeg, followedLegs, follows } from "../schema.ts";
+import { type Follow, type FollowedLeg, followedLegs, follows, type StoredLeg } from "../schema.ts";
 
 export type FollowChanges = Partial<Omit<Follow, keyof FollowKey | "lookupId">>;
 
@@ -30,6 +30,10 @@ export function upsertFollow(database: Database, upsert: FollowUpsert): Promise<
       .insert(followedLegs)
       .values(followedLeg)
       .onConflictDoUpdate({ target: followedLegs.lookupId, set: { lastFollowedAt } });
+    await transaction
+      .update(followedLegs)
+      .set(followedLeg)
+      .where(and(eq(followedLegs.lookupId, lookupId), isNull(followedLegs.leg)));
     const changes = { lookupId, ...getChanges(existingFollow) };
     await transaction
       .insert(follows)
@@ -42,7 +46,7 @@ export function upsertFollow(database: Database, upsert: FollowUpsert): Promise<
 export async function selectLegOfFollow(
   database: Database,
   key: FollowKey,
-): Promise<FollowedLeg | undefined> {
+): Promise<StoredLeg | undefined> {
   const rows = await database
     .select({ followedLeg: followedLegs })
     .from(follows)
@@ -55,11 +59,18 @@ export function selectFollowsOfLeg(database: Database, lookupId: string): Promis
   return database.select().from(follows).where(eq(follows.lookupId, lookupId));
 }
 
+export function selectClientsOfLeg(database: Database, lookupId: string): Promise<Client[]> {
+  return database
+    .select({ installId: follows.installId, addressBucket: follows.addressBucket })
+    .from(follows)
+    .where(eq(follows.lookupId, lookupId));
+}
+
 /** Every leg that is followed by an install that also follows `lookupId`. */
 export function selectLegsOfFollowers(
   database: Database,
   lookupId: string,
-): Promise<{ installId: string; leg: FollowedLeg["leg"] }[]> {
+): Promise<{ installId: string; leg: StoredLeg["leg"] }[]> {
   const installIds = database
     .select({ installId: follows.installId })
     .from(follows)
@@ -88,6 +99,10 @@ export async function clearToken(database: Database, key: FollowKey, token: stri
       updateToken: sql`nullif(${follows.updateToken}, ${token})`,
     })
     .where(matchesKey(key));
+}
+
+export async function deleteFollowsOfLeg(database: Database, lookupId: string): Promise<void> {
+  await database.delete(follows).where(eq(follows.lookupId, lookupId));
 }
 
 /** With `lookupId`, keeps a follow that the app has since moved to another leg. */
