@@ -2,7 +2,7 @@ import { getFlight, getFlightRoute } from "@/core/flights/read-flights";
 import { getDestinationPoint } from "@/core/geo/great-circle";
 import { recordFixes, startRecording, stopRecording } from "@/core/recording/phone-recording";
 import { listRecordings } from "@/core/recording/read-recordings";
-import { selectRecordedPoints } from "@/db/queries/recordings-points";
+import { selectPointPages } from "@/db/queries/recordings-points";
 import type { LocationFix } from "@/services/location-provider";
 import { setCondition } from "@dev/fakes/controls";
 import { createFakeLocationProvider } from "@dev/fakes/location-provider";
@@ -66,7 +66,7 @@ export async function createRecordingFixture(route = "FRA-JFK") {
     /** The seconds of the points stored for the flight's first recording by `device`. */
     listStoredSeconds(device = "phone") {
       const recording = fixture.listRecordings().find((other) => other.device === device);
-      const points = recording ? selectRecordedPoints(database, recording.id) : [];
+      const points = recording ? [...selectPointPages(database, recording.id, 1000)].flat() : [];
       return points.map(({ t }) => (t - START_TIME) / 1000);
     },
     getFlight: () => getFlight(database, flightId),

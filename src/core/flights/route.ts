@@ -1,6 +1,7 @@
 import type { GeoPoint, RouteVertex, TrackPoint } from "@/core/geo/geo-point";
 import { getDistanceKm } from "@/core/geo/great-circle";
 import { findSignificantIndices } from "@/core/geo/simplify-track";
+import { runStepsSync, type Steps } from "@/core/steps";
 
 const AIRPORT_RADIUS_KM = 10;
 /** A segment longer than this is a gap in reception. */
@@ -47,11 +48,19 @@ export function buildTrackedRoute(
 }
 
 /** For drawing only. Keeps both ends of every bridged segment. */
-export function simplifyRoute(vertices: readonly RouteVertex[], maxCount: number): RouteVertex[] {
+export function* simplifyRouteInSteps(
+  vertices: readonly RouteVertex[],
+  maxCount: number,
+): Steps<RouteVertex[]> {
   if (vertices.length <= 2) return [...vertices];
   const gapIndices: number[] = [];
   vertices.forEach((vertex, index) => {
     if (vertex.isBridged) gapIndices.push(index - 1, index);
   });
-  return findSignificantIndices(vertices, maxCount, gapIndices).map((index) => vertices[index]);
+  const indices = yield* findSignificantIndices(vertices, maxCount, gapIndices);
+  return indices.map((index) => vertices[index]);
+}
+
+export function simplifyRoute(vertices: readonly RouteVertex[], maxCount: number): RouteVertex[] {
+  return runStepsSync(simplifyRouteInSteps(vertices, maxCount));
 }

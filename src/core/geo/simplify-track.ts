@@ -1,8 +1,11 @@
+import { pauseAfterPoints, type Steps } from "@/core/steps";
+
 import type { GeoPoint } from "./geo-point";
 import { EARTH_RADIUS_KM } from "./great-circle";
 import { toUnitVector, type Vector3 } from "./vector";
 
 const TOLERANCE_KM = 0.01;
+const COMPARISONS_PER_STEP = 50_000;
 
 interface Deviation {
   index: number;
@@ -44,18 +47,25 @@ function findLargestDeviation(vectors: Vector3[], startIndex: number, endIndex: 
  * Douglas-Peucker in three dimensions, so the poles and the antimeridian are not special. Returns
  * the indices of at most `maxCount` points, ascending. The ends and `requiredIndices` rank first.
  */
-export function findSignificantIndices(
+export function* findSignificantIndices(
   points: readonly GeoPoint[],
   maxCount: number,
   requiredIndices: readonly number[] = [],
-): number[] {
+): Steps<number[]> {
   const vectors = points.map(toUnitVector);
+  yield* pauseAfterPoints(points.length);
+  let comparisonCount = 0;
   const ranked: Deviation[] = [];
   const ranges = [{ startIndex: 0, endIndex: points.length - 1, parentKm: Infinity }];
   for (let range = ranges.pop(); range; range = ranges.pop()) {
     const { startIndex, endIndex } = range;
     if (endIndex - startIndex < 2) continue;
     const { index, distanceKm } = findLargestDeviation(vectors, startIndex, endIndex);
+    comparisonCount += endIndex - startIndex;
+    if (comparisonCount >= COMPARISONS_PER_STEP) {
+      comparisonCount = 0;
+      yield;
+    }
     if (distanceKm < TOLERANCE_KM) continue;
     const parentKm = Math.min(distanceKm, range.parentKm);
     ranked.push({ index, distanceKm: parentKm });

@@ -1,11 +1,17 @@
-import { refreshFlightRoute } from "@/core/flights/refresh-route";
+import { getFlight } from "@/core/flights/read-flights";
+import {
+  deriveFlightRoute,
+  refreshFlightRoute,
+  saveFlightRoute,
+} from "@/core/flights/refresh-route";
+import { runSteps } from "@/core/steps";
 import { toIsoInstant } from "@/core/time/local-time";
 import type { Database } from "@/db/database";
-import { deleteRecordingRecord, updateRecording } from "@/db/queries/recordings";
+import { deleteRecordingRecord, selectRecording, updateRecording } from "@/db/queries/recordings";
 import { runInTransaction } from "@/db/queries/transaction";
 
 import { hasLanded } from "./landing";
-import { getLatestPoint, type Recording } from "./read-recordings";
+import { getLatestPoint, listRecordings, type Recording } from "./read-recordings";
 import { getTimeLimit } from "./store-fixes";
 
 export interface RecordingEnd {
@@ -29,23 +35,62 @@ export function findAutomaticEnd(recording: Recording, now: number): RecordingEn
   return { stopReason: "timeLimit", endTime };
 }
 
+function getEndChanges(
+  recording: Recording,
+  { stopReason, endTime }: RecordingEnd,
+): Pick<Recording, "state" | "stopReason" | "endedAt"> {
+  return {
+    state: recording.pointCount >= 2 ? "stopped" : "failed",
+    stopReason,
+    endedAt: toIsoInstant(Math.min(endTime, getTimeLimit(recording))),
+  };
+}
+
 /** The caller refreshes the flight's route afterwards. */
 export function markRecordingEnded(
   database: Database,
   recording: Recording,
-  { stopReason, endTime }: RecordingEnd,
+  end: RecordingEnd,
 ): void {
-  updateRecording(database, recording.id, {
-    state: recording.pointCount >= 2 ? "stopped" : "failed",
-    stopReason,
-    endedAt: toIsoInstant(Math.min(endTime, getTimeLimit(recording))),
-  });
+  updateRecording(database, recording.id, getEndChanges(recording, end));
 }
 
+/** Uses no timer, so it also completes in a background task. */
 export function endRecording(database: Database, recording: Recording, end: RecordingEnd): void {
   runInTransaction(database, (transaction) => {
     markRecordingEnded(transaction, recording, end);
     refreshFlightRoute(transaction, recording.flightId);
+  });
+}
+
+/**
+ * Like `endRecording`, but the screen responds while the route is derived. The recording runs until
+ * its end and the route are saved together.
+ */
+export async function endRecordingInSteps(
+  database: Database,
+  recording: Recording,
+  end: RecordingEnd,
+): Promise<void> {
+  const { id, flightId } = recording;
+  const readInputs = () =>
+    [getFlight(database, flightId), listRecordings(database, flightId)] as const;
+  const [flight, recordings] = readInputs();
+  const endedRecordings = recordings.map((other) =>
+    other.id === id ? { ...other, ...getEndChanges(other, end) } : other,
+  );
+  const route = await runSteps(deriveFlightRoute(database, flight, endedRecordings));
+
+  const currentRecording = selectRecording(database, id);
+  if (currentRecording?.state !== "recording") return;
+  // A watch chunk or an edit during the pauses makes the route obsolete.
+  if (JSON.stringify(readInputs()) !== JSON.stringify([flight, recordings])) {
+    endRecording(database, currentRecording, end);
+    return;
+  }
+  runInTransaction(database, (transaction) => {
+    markRecordingEnded(transaction, currentRecording, end);
+    saveFlightRoute(transaction, flightId, route);
   });
 }
 

@@ -1,10 +1,15 @@
 import { sql } from "drizzle-orm";
 import { describe, expect, it, vi } from "vitest";
 
+import { yieldToEventLoop } from "@/core/cancellation";
 import { deleteFlight } from "@/core/flights/delete-flight";
+import { refreshFlightRoute } from "@/core/flights/refresh-route";
+import { updateFlight } from "@/core/flights/save-flight";
+import { POINTS_PER_STEP } from "@/core/steps";
 import { deleteAllData } from "@/core/storage/delete-all-data";
 import { setCondition } from "@dev/fakes/controls";
-import { addSampleFlight } from "@dev/sample-flights";
+import { addSampleFlight, getSampleAirport } from "@dev/sample-flights";
+import { dumpTables, failWrites } from "@test/failures";
 import { createFix, createLeg, createRecordingFixture, getTime } from "@test/recording";
 
 import { getGpsStatus } from "./gps-status";
@@ -93,6 +98,65 @@ describe("ending", () => {
     deleteFlight(fixture.services, fixture.flightId);
     await fixture.deliver([createFix(0, 0)]);
     expect(fixture.services.locationProvider.isRunning()).toBe(false);
+  });
+});
+
+describe("Stop of a recording that is long enough to yield", () => {
+  const END_SECOND = POINTS_PER_STEP * 5;
+
+  async function startLongFixture() {
+    const fixture = await startFixture();
+    await fixture.deliver(createLeg(0, END_SECOND, 200));
+    return fixture;
+  }
+
+  it("lets a timer run before it has finished", async () => {
+    const fixture = await startLongFixture();
+    const stateAtTimer = yieldToEventLoop().then(() => fixture.listRecordings()[0].state);
+    await stopRecording(fixture.services);
+    expect(await stateAtTimer).toBe("recording");
+  });
+
+  it("saves the route that a refresh derives", async () => {
+    const fixture = await startLongFixture();
+    await stopRecording(fixture.services);
+    const tables = dumpTables(fixture.database);
+    refreshFlightRoute(fixture.database, fixture.flightId);
+    expect(tables).toEqual(dumpTables(fixture.database));
+  });
+
+  it("leaves out a fix that arrives meanwhile", async () => {
+    const fixture = await startLongFixture();
+    const stopping = stopRecording(fixture.services);
+    await fixture.deliver([createFix(END_SECOND + 5, (END_SECOND + 5) * 200)]);
+    await stopping;
+    expect(fixture.listStoredSeconds().at(-1)).toBe(END_SECOND);
+  });
+
+  it("routes to an airport that was changed meanwhile", async () => {
+    const fixture = await startLongFixture();
+    const arrivalAirport = getSampleAirport("BOS");
+    const stopping = stopRecording(fixture.services);
+    updateFlight(fixture.database, fixture.flightId, { ...fixture.getFlight(), arrivalAirport });
+    await stopping;
+    expect(fixture.getRoute()).toMatchObject({ source: "gps" });
+    expect(fixture.getRoute().vertices.at(-1)?.lon).toBe(arrivalAirport.lon);
+  });
+
+  it("stops location updates if the flight is deleted meanwhile", async () => {
+    const { services, flightId } = await startLongFixture();
+    const stopping = stopRecording(services);
+    deleteFlight(services, flightId);
+    await stopping;
+    expect(services.locationProvider.isRunning()).toBe(false);
+  });
+
+  it("keeps recording if the route cannot be saved", async () => {
+    const fixture = await startLongFixture();
+    failWrites(fixture.database, "INSERT", "flight_routes");
+    await expect(stopRecording(fixture.services)).rejects.toThrow();
+    await fixture.deliver([createFix(END_SECOND + 5, (END_SECOND + 5) * 200)]);
+    expect(fixture.listStoredSeconds().at(-1)).toBe(END_SECOND + 5);
   });
 });
 

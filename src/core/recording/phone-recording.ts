@@ -6,7 +6,7 @@ import { deleteRecordingRecord, insertRecording } from "@/db/queries/recordings"
 import type { LocationFix } from "@/services/location-provider";
 import type { Services } from "@/services/services";
 
-import { endRecording, findAutomaticEnd } from "./end-recording";
+import { endRecording, endRecordingInSteps, findAutomaticEnd } from "./end-recording";
 import { getLocationAccess, isBlockingFixes, type LocationAccess } from "./location-access";
 import { findActiveRecording, type Recording } from "./read-recordings";
 import { storeFixes } from "./store-fixes";
@@ -21,6 +21,9 @@ const MAX_UNSAVED_FIX_COUNT = 3600;
  * rejects a write cannot store the fact either.
  */
 let unsaved: { recordingId: string; fixes: LocationFix[] } | null = null;
+
+/** The recording whose route is being derived after Stop. Later fixes are not part of it. */
+let stoppingRecordingId: string | null = null;
 
 export function hasFailedWrite(recordingId: string): boolean {
   return unsaved?.recordingId === recordingId;
@@ -89,7 +92,12 @@ export async function stopRecording(services: RecorderServices): Promise<void> {
   const recording = findActiveRecording(database);
   if (recording) {
     const end = { stopReason: "user", endTime: clock.now() } as const;
-    endRecording(database, storeWithUnsavedFixes(database, recording, []), end);
+    stoppingRecordingId = recording.id;
+    try {
+      await endRecordingInSteps(database, storeWithUnsavedFixes(database, recording, []), end);
+    } finally {
+      stoppingRecordingId = null;
+    }
   }
   await locationProvider.stopUpdates();
 }
@@ -104,6 +112,7 @@ export async function recordFixes(
 ): Promise<boolean> {
   const activeRecording = findActiveRecording(database);
   if (activeRecording) {
+    if (activeRecording.id === stoppingRecordingId) return true;
     const recording = storeWithUnsavedFixes(database, activeRecording, fixes);
     const end = findAutomaticEnd(recording, clock.now());
     if (!end) return true;

@@ -1,7 +1,8 @@
 import { getPathLengthKm } from "@/core/geo/great-circle";
+import { pauseAfterPoints, POINTS_PER_STEP, runStepsSync, type Steps } from "@/core/steps";
 import { SECOND_MS } from "@/core/time/durations";
 import type { Database } from "@/db/database";
-import { selectRecordedPoints } from "@/db/queries/recordings-points";
+import { selectPointPages } from "@/db/queries/recordings-points";
 
 import type { RecordedPoint } from "./fix-filter";
 import { listRecordings, type Recording } from "./read-recordings";
@@ -54,19 +55,34 @@ function mergeWatchPoints(track: RecordedPoint[], watchPoints: RecordedPoint[]):
   return track.concat(gapPoints).sort((a, b) => a.t - b.t);
 }
 
-/** The track of each of the flight's recording groups, longest first. Reads all their points. */
-export function readRecordedTracks(database: Database, flightId: string): RecordedTrack[] {
-  return groupRecordings(listRecordings(database, flightId))
-    .map(({ recording, watchRecordings }) => {
-      const points = watchRecordings
-        .map(({ id }) => selectRecordedPoints(database, id))
-        .reduce(mergeWatchPoints, selectRecordedPoints(database, recording.id));
-      return { recordingId: recording.id, points, lengthKm: getPathLengthKm(points) };
-    })
-    .sort((a, b) => b.lengthKm - a.lengthKm || b.points.length - a.points.length);
+function* readPoints(database: Database, recordingId: string): Steps<RecordedPoint[]> {
+  const points: RecordedPoint[] = [];
+  for (const page of selectPointPages(database, recordingId, POINTS_PER_STEP)) {
+    points.push(...page);
+    yield* pauseAfterPoints(page.length);
+  }
+  return points;
+}
+
+/** The track of each group of a flight's `recordings`, longest first. Reads all their points. */
+export function* readRecordedTracks(
+  database: Database,
+  recordings: readonly Recording[],
+): Steps<RecordedTrack[]> {
+  const tracks: RecordedTrack[] = [];
+  for (const { recording, watchRecordings } of groupRecordings(recordings)) {
+    let points = yield* readPoints(database, recording.id);
+    for (const { id } of watchRecordings) {
+      points = mergeWatchPoints(points, yield* readPoints(database, id));
+    }
+    tracks.push({ recordingId: recording.id, points, lengthKm: getPathLengthKm(points) });
+    yield* pauseAfterPoints(points.length);
+  }
+  return tracks.sort((a, b) => b.lengthKm - a.lengthKm || b.points.length - a.points.length);
 }
 
 /** Every point of the flight's longest recorded track; none if it has no recording. */
 export function readLongestTrack(database: Database, flightId: string): RecordedPoint[] {
-  return readRecordedTracks(database, flightId).at(0)?.points ?? [];
+  const tracks = runStepsSync(readRecordedTracks(database, listRecordings(database, flightId)));
+  return tracks.at(0)?.points ?? [];
 }

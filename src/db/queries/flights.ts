@@ -1,9 +1,11 @@
-import { and, count, desc, eq, inArray } from "drizzle-orm";
+import { and, count, desc, eq, getTableColumns, inArray } from "drizzle-orm";
 
 import type { Database } from "@/db/database";
 import { filmFlights, films, photos } from "@/db/schema/films";
 import { flights } from "@/db/schema/flights";
 import { recordings } from "@/db/schema/recordings";
+
+import { decodeRows } from "./decode-rows";
 
 export type FlightRecord = typeof flights.$inferSelect;
 
@@ -31,7 +33,8 @@ export function selectFlight(database: Database, flightId: string): FlightRecord
 
 /** Newest first. */
 export function selectAllFlights(database: Database): FlightRecord[] {
-  return database.select().from(flights).orderBy(desc(flights.date), desc(flights.schedDep)).all();
+  const query = database.select().from(flights).orderBy(desc(flights.date), desc(flights.schedDep));
+  return decodeRows(getTableColumns(flights), query.values());
 }
 
 export function selectFlightsByRoute(

@@ -5,6 +5,7 @@ import type { Database } from "@/db/database";
 import { routePoints } from "@/db/schema/recordings";
 
 import { splitIntoBatches } from "./batches";
+import { decodeRows } from "./decode-rows";
 
 function matchPublicPath(flightId: string): SQL | undefined {
   return and(eq(routePoints.flightId, flightId), eq(routePoints.source, "publicPath"));
@@ -12,12 +13,9 @@ function matchPublicPath(flightId: string): SQL | undefined {
 
 export function selectPublicPath(database: Database, flightId: string): TrackPoint[] {
   const { lat, lon, altM, t } = routePoints;
-  return database
-    .select({ lat, lon, altM, t })
-    .from(routePoints)
-    .where(matchPublicPath(flightId))
-    .orderBy(routePoints.seq)
-    .all();
+  const columns = { lat, lon, altM, t };
+  const query = database.select(columns).from(routePoints).where(matchPublicPath(flightId));
+  return decodeRows(columns, query.orderBy(routePoints.seq).values());
 }
 
 export function hasPublicPath(database: Database, flightId: string): boolean {

@@ -1,22 +1,32 @@
-import { and, between, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { and, between, eq, gt, inArray, sql, type SQL } from "drizzle-orm";
 
 import type { RecordedPoint } from "@/core/recording/fix-filter";
 import type { Database } from "@/db/database";
 import { routePoints } from "@/db/schema/recordings";
 
 import { splitIntoBatches } from "./batches";
+import { decodeRows } from "./decode-rows";
 import type { Recording } from "./recordings";
 
 const { lat, lon, altM, t, recordingId: recordingIdColumn } = routePoints;
+const POINT_COLUMNS = { lat, lon, altM, t };
+const NO_LIMIT = -1;
 
-function selectPoints(database: Database, recordingId: string, condition?: SQL): RecordedPoint[] {
-  // The column is nullable only for public paths.
-  return database
-    .select({ lat, lon, altM, t: sql<number>`${t}` })
+function selectPoints(
+  database: Database,
+  recordingId: string,
+  condition?: SQL,
+  limit: number = NO_LIMIT,
+): RecordedPoint[] {
+  const valueRows = database
+    .select(POINT_COLUMNS)
     .from(routePoints)
     .where(and(eq(recordingIdColumn, recordingId), condition))
     .orderBy(t)
-    .all();
+    .limit(limit)
+    .values();
+  // `t` is null only in public paths.
+  return decodeRows(POINT_COLUMNS, valueRows) as RecordedPoint[];
 }
 
 /** A subquery that seeks one time in the index. */
@@ -24,9 +34,18 @@ function seekTime(recordingId: string, aggregate: SQL, condition: SQL): SQL {
   return sql`(select ${aggregate} from ${routePoints} where ${recordingIdColumn} = ${recordingId} and ${condition})`;
 }
 
-/** Every point, in ascending time. */
-export function selectRecordedPoints(database: Database, recordingId: string): RecordedPoint[] {
-  return selectPoints(database, recordingId);
+/** Every point in ascending time, `pageSize` at a time. */
+export function* selectPointPages(
+  database: Database,
+  recordingId: string,
+  pageSize: number,
+): Generator<RecordedPoint[]> {
+  let page = selectPoints(database, recordingId, undefined, pageSize);
+  yield page;
+  while (page.length === pageSize) {
+    page = selectPoints(database, recordingId, gt(t, page[pageSize - 1].t), pageSize);
+    yield page;
+  }
 }
 
 /** The points from `startTime` to `endTime`, with the nearest one on each side. */
