@@ -1,9 +1,10 @@
-import { DateTime } from "luxon";
+import { DateTime, type Zone } from "luxon";
 
 import type { Flight } from "@/core/flights/flight";
 import type { GeoPoint } from "@/core/geo/geo-point";
 import { getDistanceKm } from "@/core/geo/great-circle";
 import { toIsoInstant } from "@/core/time/local-time";
+import { getZone } from "@/core/time/time-zone";
 import type { PickedPhoto } from "@/services/photo-picker";
 
 type ExifTags = PickedPhoto["exif"];
@@ -25,19 +26,19 @@ export function readExifLocation(exif: ExifTags): GeoPoint | null {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && !isRedacted ? { lat, lon } : null;
 }
 
-/** `text` is "YYYY:MM:DD HH:MM:SS". `zone` is an IANA name or "UTC+01:00". */
-function parseExifTime(text: unknown, zone: string): string | null {
+/** `text` is "YYYY:MM:DD HH:MM:SS". A `zone` given as text is a fixed offset, such as "UTC+01:00". */
+function parseExifTime(text: unknown, zone: Zone | string): string | null {
   const isoText = String(text).replace(/^(\d{4}):(\d\d):(\d\d) /, "$1-$2-$3T");
   const dateTime = DateTime.fromISO(isoText, { zone, locale: "en-US" });
   return isoText.includes("T") && dateTime.isValid ? toIsoInstant(dateTime.toMillis()) : null;
 }
 
 /** A phone in Airplane Mode keeps the departure airport's zone until it has landed. */
-function inferCameraZone(exif: ExifTags, flight: FlightAirports): string {
+function inferCameraZone(exif: ExifTags, flight: FlightAirports): Zone {
   const location = readExifLocation(exif);
   const hasArrived =
     location !== null && getDistanceKm(location, flight.arrivalAirport) < ARRIVAL_AREA_RADIUS_KM;
-  return (hasArrived ? flight.arrivalAirport : flight.departureAirport).tz;
+  return getZone((hasArrived ? flight.arrivalAirport : flight.departureAirport).tz);
 }
 
 /** The capture instant in ISO 8601. Android's picker omits the UTC offset, so it is then inferred. */

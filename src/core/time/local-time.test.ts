@@ -41,6 +41,12 @@ test.each([
   }
 });
 
+test("summer time that lasted only a week is applied", () => {
+  for (let day = 9; day <= 14; day++) {
+    expect(toLocalTime(Date.UTC(2000, 9, day, 12), "America/Recife").time).toBe("10:00");
+  }
+});
+
 test("a time that occurs twice gives both instants, earliest first", () => {
   expect(resolveLocalTime({ date: "2024-11-03", time: "01:30" }, "America/Los_Angeles")).toEqual({
     instants: [Date.parse("2024-11-03T08:30Z"), Date.parse("2024-11-03T09:30Z")],

@@ -4,10 +4,20 @@ import { AppError } from "@/core/app-error";
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "./durations";
 
-/** Matches "3/13/11, 4:06:40 PM". */
-const FORMATTED_PATTERN = /\/(\d+)\/\d+\D+(\d+):(\d+):(\d+)\s([AP])M/;
-/** Shorter than any zone has kept an offset, so equal offsets at both ends hold throughout. */
-const PERIOD_MS = 4 * DAY_MS;
+/**
+ * The polyfill parses every pattern of a calendar for its first formatter, and this calendar has
+ * half as many as the default. Its own hour cycle needs no search among them.
+ */
+const FORMAT_OPTIONS = {
+  calendar: "iso8601",
+  hourCycle: "h23",
+  dateStyle: "short",
+  timeStyle: "medium",
+} as const;
+/** Matches the day and the time of "2011-03-13 16:06:40". */
+const FORMATTED_PATTERN = /-(\d+)\D+(\d+):(\d+):(\d+)$/;
+/** No zone has kept an offset for under 6.9 days, so equal offsets at both ends hold throughout. */
+const PERIOD_MS = 6 * DAY_MS;
 
 /**
  * An IANA zone for Luxon that is fast on the Intl polyfill. Luxon's own passes field options, which
@@ -19,8 +29,7 @@ class PolyfillZone extends Zone {
 
   constructor(private readonly timeZone: string) {
     super();
-    const options = { timeZone, dateStyle: "short", timeStyle: "medium" } as const;
-    this.formatter = new Intl.DateTimeFormat("en-US", options);
+    this.formatter = new Intl.DateTimeFormat("en-US", { ...FORMAT_OPTIONS, timeZone });
   }
 
   override get type(): string {
@@ -62,10 +71,10 @@ class PolyfillZone extends Zone {
     const formatted = this.formatter.format(epochMs);
     const match = FORMATTED_PATTERN.exec(formatted);
     if (!match) throw new Error(`Unexpected DateTimeFormat output=${formatted}`);
-    const [, day, hour, minute, second, dayPeriod] = match;
+    const [, day, hour, minute, second] = match;
     const utc = new Date(epochMs);
     const clockDifferenceMs =
-      ((Number(hour) % 12) + (dayPeriod === "P" ? 12 : 0) - utc.getUTCHours()) * HOUR_MS +
+      (Number(hour) - utc.getUTCHours()) * HOUR_MS +
       (Number(minute) - utc.getUTCMinutes()) * MINUTE_MS +
       (Number(second) - utc.getUTCSeconds()) * SECOND_MS;
     if (Number(day) === utc.getUTCDate()) return clockDifferenceMs / MINUTE_MS;
