@@ -21,7 +21,7 @@ export function useFollowView(flightId: string | null): FollowView | null {
   );
 }
 
-/** Keeps a late flight under "In the air" after its scheduled arrival. */
+/** Keeps a late flight under "In the air" after its scheduled arrival, and moves an early one out. */
 export function useReportedPhases(): Record<string, FlightPhase> {
   return useLocalQuery([FOLLOWING_QUERY_KEY, "phases"], getReportedPhases);
 }

@@ -52,8 +52,12 @@ export const flight: Scenario = async (app, capture) => {
   await capture("recording-landed", { isMain: true });
   await app.pressButton("Done");
   await app.navigate(`/flights/${flightId}`);
+  await app.page.getByText("Landed", { exact: true }).last().scrollIntoViewIfNeeded();
+  await capture("flight-detail-recorded-landing");
   await app.page.getByText("Start GPS recording").scrollIntoViewIfNeeded();
   await capture("recording-list");
+  await app.navigate("/");
+  await capture("flights-after-recorded-landing");
 };
 
 export const interruptions: Scenario = async (app, capture) => {

@@ -73,9 +73,13 @@ export function getFlightPosition(input: PositionInput, nowMs: number): FlightPo
     return { lat, lon, headingDeg, phase, source: "live", atMs };
   }
   const phase = status?.phase === "cancelled" ? "cancelled" : getPhaseByTime(times, nowMs);
-  const airport = phase === "landed" ? flight.arrivalAirport : flight.departureAirport;
+  // A diverted flight has landed elsewhere than at `arrivalAirport`.
+  const landingPoint = status?.phase === "landed" ? status : flight.arrivalAirport;
+  const groundPoint = phase === "landed" ? landingPoint : flight.departureAirport;
   const [point, nextPoint] =
-    phase === "airborne" ? estimateAirbornePoint(input, nowMs) : [airport, flight.arrivalAirport];
+    phase === "airborne"
+      ? estimateAirbornePoint(input, nowMs)
+      : [groundPoint, flight.arrivalAirport];
   const headingDeg = getBearingDeg(point, nextPoint);
   return { lat: point.lat, lon: point.lon, headingDeg, phase, source: "estimate", atMs: nowMs };
 }

@@ -19,6 +19,18 @@ test("a late flight is still in progress after its scheduled arrival", async () 
   expect(getReportedPhases(services)).toEqual({ [flightId]: "inProgress" });
 });
 
+test("a flight that landed an hour early stays past when its follow ends", async () => {
+  const { services, database, flightId, setClock } = await setUpFollowing();
+  const landingMinute = DURATION_MIN - 60;
+  const status = buildStatus(landingMinute, {
+    phase: "landed",
+    arrivalAt: toInstant(landingMinute),
+  });
+  saveFollowStatus(database, { flightId, status });
+  setClock(landingMinute + 45);
+  expect(getReportedPhases(services)).toEqual({ [flightId]: "past" });
+});
+
 test("a landed leg knows that the next one has replaced it", async () => {
   const { services, database, flightId, setClock } = await setUpFollowing();
   startFollowing(database, flightId);

@@ -6,7 +6,7 @@ import type { StatusEvent } from "@/services/push-channel";
 import type { Services } from "@/services/services";
 
 import type { FollowView } from "./follow-view";
-import { findFollowView, listEnabledFollows, saveFollowStatus } from "./follows";
+import { findFollowView, hasMissedLanding, listEnabledFollows, saveFollowStatus } from "./follows";
 import { defineStoredList } from "./stored-list";
 import { storedActivities } from "./sync-activities";
 
@@ -24,11 +24,14 @@ const REFUSALS: components["schemas"]["ErrorCode"][] = [
 /** The flights that the server may be following. */
 const storedFlightIds = defineStoredList<string>("follow-server-flight-ids");
 
-/** A flight that is being recorded is left out, because a push would replace the phone's own fix. */
+/** Leaves out a flight for which a push would replace the phone's own fix or recorded landing. */
 function listServerFollows(services: PollServices): FollowView[] {
   const recordedFlightId = findActiveRecording(services.database)?.flightId;
   return listEnabledFollows(services).filter(
-    ({ flight }) => flight.lookupId !== null && flight.id !== recordedFlightId,
+    ({ flight }) =>
+      flight.lookupId !== null &&
+      flight.id !== recordedFlightId &&
+      !hasMissedLanding(services.database, flight),
   );
 }
 
@@ -104,7 +107,10 @@ async function postChangedTokens(services: ServerServices): Promise<void> {
 /** Ends and posts follows until the server agrees with the phone. Rejects if it is unreachable. */
 export async function syncServerFollows(services: ServerServices): Promise<void> {
   await endObsoleteFollows(services);
+  const followCount = listServerFollows(services).length;
   await postChangedTokens(services);
+  // An answer can reveal a missed landing, and no sync follows the last one of a recording task.
+  if (listServerFollows(services).length < followCount) await endObsoleteFollows(services);
 }
 
 /** The status of each followed flight within its window. Rejects if the server is unreachable. */
