@@ -22,6 +22,12 @@ export const composer: Scenario = async (app, capture) => {
   await capture("film-composer-damaged-photo");
 };
 
+export const composerCredits: Scenario = async (app, capture) => {
+  await openComposer(app, await app.openFlight(TRANSATLANTIC_FLIGHT));
+  await seekFilm(app, 0.98);
+  await capture("film-composer-credits", { isMain: true });
+};
+
 export const rendering: Scenario = async (app, capture) => {
   const flightId = await app.openFlight(TRANSATLANTIC_FLIGHT);
   await app.runAction("addPhotos", flightId);

@@ -6,7 +6,7 @@ import IconTrash from "@tabler/icons-react-native/IconTrash";
 import { LinearGradient } from "expo-linear-gradient";
 import { router, Stack } from "expo-router";
 import { VideoView, type VideoPlayer } from "expo-video";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -15,7 +15,6 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import type { ReadyFilm } from "@/core/films/film";
 import { shareFilm } from "@/core/films/share-film";
-import { FILM_HEIGHT_PX, FILM_WIDTH_PX } from "@/core/films/timeline/film-input";
 import type { Flight } from "@/core/flights/flight";
 import { useAction } from "@/hooks/use-action";
 import { useDeleteFilm, useSaveFilm } from "@/hooks/use-film-actions";
@@ -27,6 +26,7 @@ import { TRANSPARENT_HEADER_OPTIONS } from "@/lib/navigation-theme";
 import { formatFilmTitle, formatFilmTotals } from "@/utils/film-text";
 
 import { getComposerHref } from "./composer-href";
+import { getVideoLayout } from "./film-video-layout";
 import { PlayButton } from "./play-button";
 import { Scrubber } from "./scrubber";
 
@@ -34,21 +34,23 @@ const FADE_COLORS = [COLORS.background, `${COLORS.background}00`] as const;
 /** Shares of the film's height that fade into the screen, behind the header and the controls. */
 const TOP_FADE_FRACTION = 0.11;
 const BOTTOM_FADE_FRACTION = 0.23;
+/** At the default text size, until it is measured. */
+const INITIAL_CONTROLS_HEIGHT = 104;
+const CONTROLS_MARGIN = 12;
 
-/** Fills the width, because cropping a 9:16 film to a taller screen would cut its text. */
-function FilmVideo({ player, label }: { player: VideoPlayer; label: string }): ReactNode {
+interface FilmVideoProps {
+  player: VideoPlayer;
+  label: string;
+  controlsHeight: number;
+}
+
+function FilmVideo({ player, label, controlsHeight }: FilmVideoProps): ReactNode {
   const screen = useWindowDimensions();
   const { top } = useSafeAreaInsets();
-  const height = Math.min(screen.height, (screen.width * FILM_HEIGHT_PX) / FILM_WIDTH_PX);
-  const spareHeight = screen.height - height;
+  const { height, marginTop } = getVideoLayout({ ...screen, insetTop: top, controlsHeight });
   const fadeStyle = { position: "absolute", left: 0, right: 0 } as const;
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      style={{ height, marginTop: Math.min(spareHeight, Math.max(top, spareHeight / 3)) }}
-    >
+    <View accessible role="img" aria-label={label} style={{ height, marginTop }}>
       <VideoView
         player={player}
         nativeControls={false}
@@ -72,6 +74,8 @@ export function FilmPlayer({ film, flights }: { film: ReadyFilm; flights: Flight
   const { t } = useLingui();
   const services = useServices();
   const { bottom } = useSafeAreaInsets();
+  const controlsBottom = bottom + CONTROLS_MARGIN;
+  const [controlsHeight, setControlsHeight] = useState(INITIAL_CONTROLS_HEIGHT);
   const playback = useFilmPlayback(services.fileStore.getUri(film.localUri), film.lengthSec);
   const save = useSaveFilm(film);
   const share = useAction(() => shareFilm(services, film, flights));
@@ -102,8 +106,16 @@ export function FilmPlayer({ film, flights }: { film: ReadyFilm; flights: Flight
         </EmptyState>
       ) : (
         <>
-          <FilmVideo player={playback.player} label={t`Film: ${title}, ${totals}`} />
-          <View className="absolute inset-x-4 gap-2" style={{ bottom: bottom + 12 }}>
+          <FilmVideo
+            player={playback.player}
+            label={t`Film: ${title}, ${totals}`}
+            controlsHeight={controlsHeight + controlsBottom}
+          />
+          <View
+            className="absolute inset-x-4 gap-2"
+            style={{ bottom: controlsBottom }}
+            onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
+          >
             <View className="flex-row items-center gap-4 pr-1">
               <PlayButton playback={playback} />
               <Scrubber playback={playback} />
