@@ -30,7 +30,8 @@ export function formatDurationAndDistance(
   units: Units,
 ): string {
   // A flight back to its own airport has no known distance until it has a track.
-  if (distanceKm === 0 && durationMin !== null) return formatDuration(durationMin);
+  if (distanceKm === 0)
+    return durationMin === null ? t`Distance unknown` : formatDuration(durationMin);
   const distance = formatDistance(distanceKm, units);
   return durationMin === null ? distance : `${formatDuration(durationMin)} · ${distance}`;
 }

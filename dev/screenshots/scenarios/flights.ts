@@ -77,6 +77,15 @@ export const unusualFlights: Scenario = async (app, capture) => {
   await capture("link-not-found");
 };
 
+export const sameAirport: Scenario = async (app, capture) => {
+  await app.openFlight({ route: "ZRH-ZRH", durationMin: 45 });
+  await capture("flight-detail-same-airport", { isMain: true });
+  await app.goBack();
+  await capture("flights-same-airport", { isMain: true });
+  await app.openFlight({ route: "FRA-FRA", date: "1987", schedDep: null, schedArr: null });
+  await capture("flight-detail-same-airport-no-times");
+};
+
 export const settings: Scenario = async (app, capture) => {
   await app.pressButton("Settings");
   await capture("settings", { isMain: true });
