@@ -1,3 +1,5 @@
+import { parseFlightLog } from "@/core/imports/parse-flight-log";
+import { runStepsSync } from "@/core/steps";
 import { formatFlightyLog } from "@dev/sample-log";
 
 const FLIGHTRADAR_HEADER =
@@ -48,6 +50,10 @@ export function buildFlightyLog(...rows: Record<string, string>[]) {
     PNR: "ZX9Q7K",
   };
   return formatFlightyLog(rows.map((row) => ({ ...defaults, ...row })));
+}
+
+export function parseLogText(text: string) {
+  return runStepsSync(parseFlightLog(text));
 }
 
 /** What the document picker would return for a file with this content. */

@@ -1,5 +1,6 @@
 import { importFlights } from "@/core/imports/import-flights";
 import { parseFlightLog } from "@/core/imports/parse-flight-log";
+import { runStepsSync } from "@/core/steps";
 import type { PickedDocument } from "@/services/document-picker";
 import type { HistoryServices } from "@/services/history-services";
 import type { BaseServices } from "@/services/services";
@@ -16,7 +17,8 @@ const documentPickerCondition = defineCondition("documentPicker", "Document pick
 defineAction({
   key: "importSampleLog",
   label: "Import a sample log",
-  run: (services) => importFlights(services, parseFlightLog(buildSampleLog())),
+  run: (services) =>
+    runStepsSync(importFlights(services, runStepsSync(parseFlightLog(buildSampleLog())))),
 });
 
 function openFileInput(): Promise<PickedDocument | null> {

@@ -15,7 +15,7 @@ export default function ImportRoute(): ReactNode {
       {pickedLog ? (
         <ImportPreview pickedLog={pickedLog} {...actions} />
       ) : (
-        <ImportSources pickFile={actions.pickFile} />
+        <ImportSources {...actions} />
       )}
     </>
   );

@@ -1,7 +1,10 @@
-import { yieldToEventLoop } from "./cancellation";
+import { pauseTask, type TaskOptions } from "./task";
 
-/** A long computation that yields wherever it may be paused. The caller decides whether it is. */
-export type Steps<Result> = Generator<void, Result, void>;
+/**
+ * A long computation that yields wherever it may be paused, optionally with its progress from 0 to
+ * 1. It does nothing until `runSteps` or `runStepsSync` runs it.
+ */
+export type Steps<Result> = Generator<number | void, Result, void>;
 
 /** A pass over this many points takes a few milliseconds, so less work is not worth a pause. */
 export const POINTS_PER_STEP = 5000;
@@ -19,10 +22,13 @@ export function runStepsSync<Result>(steps: Steps<Result>): Result {
 }
 
 /** Lets the screen respond between steps. Any other code may run there too. */
-export async function runSteps<Result>(steps: Steps<Result>): Promise<Result> {
+export async function runSteps<Result>(
+  steps: Steps<Result>,
+  options: TaskOptions = {},
+): Promise<Result> {
   let step = steps.next();
   while (!step.done) {
-    await yieldToEventLoop();
+    await pauseTask(options, step.value);
     step = steps.next();
   }
   return step.value;

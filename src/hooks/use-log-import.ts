@@ -2,13 +2,14 @@ import { plural } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { useState } from "react";
 
-import { yieldToEventLoop } from "@/core/cancellation";
 import { importFlights, previewImport, type ImportPreview } from "@/core/imports/import-flights";
 import type { FlightLog } from "@/core/imports/parse-flight-log";
 import { preloadImportData, readLogFile } from "@/core/imports/read-log-file";
+import { runSteps } from "@/core/steps";
 import { showSuccessToast } from "@/lib/toast";
 
 import { useAction } from "./use-action";
+import { useLongTask } from "./use-long-task";
 import { useServices } from "./use-services";
 
 export interface PickedLog extends ImportPreview {
@@ -18,6 +19,9 @@ export interface PickedLog extends ImportPreview {
 
 export interface LogImport {
   pickedLog: PickedLog | null;
+  /** Of reading the file or saving its flights. Null unless that takes more than a moment. */
+  progress: number | null;
+  cancel: () => void;
   pickFile: ReturnType<typeof useAction<[]>>;
   saveFlights: ReturnType<typeof useAction<[FlightLog]>>;
 }
@@ -25,6 +29,7 @@ export interface LogImport {
 export function useLogImport(): LogImport {
   const services = useServices();
   const [pickedLog, setPickedLog] = useState<PickedLog | null>(null);
+  const { progress, runTask, cancel } = useLongTask();
 
   const pickFile = useAction(
     async () => {
@@ -34,21 +39,25 @@ export function useLogImport(): LogImport {
       const document = await picking;
       if (!document) return;
       setPickedLog(null);
-      const log = await readLogFile(services.fileStore, document.uri);
-      setPickedLog({ fileName: document.name, log, ...previewImport(services.database, log) });
+      const result = await runTask(async (options) => {
+        const log = await readLogFile(services.fileStore, document.uri, options);
+        const preview = await runSteps(previewImport(services.database, log), options);
+        return { fileName: document.name, log, ...preview };
+      });
+      setPickedLog(result);
     },
     { showsOwnError: true },
   );
 
   const saveFlights = useAction(async (log: FlightLog) => {
-    // The import is synchronous, and the button's spinner must be on screen before it starts.
-    await yieldToEventLoop();
-    const flightCount = importFlights(services, log);
+    const flightCount = await runTask((options) => runSteps(importFlights(services, log), options));
+    if (flightCount === null) return;
     showSuccessToast(
       plural(flightCount, { one: "# flight imported", other: "# flights imported" }),
     );
     router.dismissTo("/");
   });
 
-  return { pickedLog, pickFile, saveFlights };
+  // A short file reports no progress beyond 0, and a bar would only flash.
+  return { pickedLog, progress: progress === 0 ? null : progress, cancel, pickFile, saveFlights };
 }

@@ -1,4 +1,4 @@
-import { buildSampleLog } from "../../sample-log";
+import { buildSampleLog, formatFlightyLog } from "../../sample-log";
 import type { AppPage } from "../../tools/app-page";
 import { chooseDocument, receiveSharedDocument } from "../../tools/documents";
 import type { Scenario } from "../scenario";
@@ -36,6 +36,24 @@ export const importLog: Scenario = async (app, capture) => {
   await app.runAction("importSampleLog");
   await chooseDocument(app, "Choose another file", log);
   await capture("import-nothing-new");
+};
+
+export const longImport: Scenario = async (app, capture) => {
+  const row = { Date: "2024-03-19", Airline: "BAW", From: "LHR", To: "JFK" };
+  const rows = Array.from({ length: 4000 }, (_, index) => ({ ...row, Flight: String(index + 1) }));
+  const log = { name: "FlightyExport.csv", buffer: Buffer.from(formatFlightyLog(rows)) };
+  await app.pressButton("Import from another app");
+  // Lengthens the pause between steps, because a browser finishes before a screenshot is taken.
+  await app.page.evaluate(`{
+    const startTimer = setTimeout;
+    globalThis.setTimeout = (callback, delayMs, ...args) => startTimer(callback, delayMs || 400, ...args);
+  }`);
+  await chooseDocument(app, "Choose a CSV file", log);
+  await app.page.getByText("Reading your flights").waitFor();
+  await capture("import-reading", { isMain: true });
+  await app.pressButton(/^Import 4.?000 flights/);
+  await app.page.getByText("Saving your flights").waitFor();
+  await capture("import-saving");
 };
 
 export const statistics: Scenario = async (app, capture) => {

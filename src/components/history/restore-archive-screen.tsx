@@ -13,15 +13,15 @@ import { Notice } from "@/components/ui/notice";
 import { Row } from "@/components/ui/row";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Section } from "@/components/ui/section";
+import { TaskProgress } from "@/components/ui/task-progress";
 import type { RecordCounts } from "@/core/backup/merge-plan";
 import { restoreArchive } from "@/core/backup/restore-archive";
 import { useAction } from "@/hooks/use-action";
-import { useArchiveTask } from "@/hooks/use-archive-task";
+import { useLongTask } from "@/hooks/use-long-task";
 import { useServices } from "@/hooks/use-services";
 import { getErrorMessage } from "@/lib/error-messages";
 
 import { ArchiveCounts } from "./archive-counts";
-import { ArchiveProgress } from "./archive-progress";
 
 function RestoreResult({ counts }: { counts: RecordCounts }): ReactNode {
   const { t } = useLingui();
@@ -49,7 +49,7 @@ export function RestoreArchiveScreen(): ReactNode {
   const { t } = useLingui();
   const services = useServices();
   const [counts, setCounts] = useState<RecordCounts | null>(null);
-  const { progress, runTask, cancel } = useArchiveTask();
+  const { progress, runTask, cancel } = useLongTask();
   const restore = useAction(
     async () => {
       const document = await services.documentPicker.pickDocument();
@@ -65,11 +65,7 @@ export function RestoreArchiveScreen(): ReactNode {
       footer={
         <>
           {progress !== null && (
-            <ArchiveProgress
-              label={t`Restoring your history`}
-              fraction={progress}
-              onCancel={cancel}
-            />
+            <TaskProgress label={t`Restoring your history`} fraction={progress} onCancel={cancel} />
           )}
           <Button
             label={t`Choose an archive`}

@@ -10,17 +10,17 @@ import { Row } from "@/components/ui/row";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Section } from "@/components/ui/section";
 import { Switch } from "@/components/ui/switch";
+import { TaskProgress } from "@/components/ui/task-progress";
 import { getErrorCode } from "@/core/app-error";
 import { getArchiveContents } from "@/core/backup/archive-contents";
 import { ARCHIVE_FILE_TYPE, saveArchive } from "@/core/backup/save-archive";
 import { useAction } from "@/hooks/use-action";
-import { useArchiveTask } from "@/hooks/use-archive-task";
 import { useLocalQuery } from "@/hooks/use-local-query";
+import { useLongTask } from "@/hooks/use-long-task";
 import { useServices } from "@/hooks/use-services";
 import { getErrorMessage } from "@/lib/error-messages";
 
 import { ArchiveCounts } from "./archive-counts";
-import { ArchiveProgress } from "./archive-progress";
 
 function formatFileSize(byteCount: number): string {
   const megabytes = Math.ceil(byteCount / 1e6);
@@ -41,7 +41,7 @@ export function SaveArchiveScreen(): ReactNode {
   const services = useServices();
   const { photos, films, ...counts } = useLocalQuery(["archive-contents"], getArchiveContents);
   const [includesFilms, setIncludesFilms] = useState(true);
-  const { progress, runTask, cancel } = useArchiveTask();
+  const { progress, runTask, cancel } = useLongTask();
   const save = useAction(
     async () => {
       const path = await runTask((task) => saveArchive(services, { ...task, includesFilms }));
@@ -59,11 +59,7 @@ export function SaveArchiveScreen(): ReactNode {
         <>
           {save.error && <SaveFailure error={save.error} />}
           {progress !== null && (
-            <ArchiveProgress
-              label={t`Preparing your archive`}
-              fraction={progress}
-              onCancel={cancel}
-            />
+            <TaskProgress label={t`Preparing your archive`} fraction={progress} onCancel={cancel} />
           )}
           <Button label={t`Save archive`} isLoading={save.isPending} onPress={save.run} />
         </>

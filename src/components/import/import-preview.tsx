@@ -10,6 +10,7 @@ import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ScreenFooter } from "@/components/ui/screen-footer";
+import { TaskProgress } from "@/components/ui/task-progress";
 import { Text } from "@/components/ui/text";
 import type { LoggedFlight, SkippedRow } from "@/core/imports/parse-flight-log";
 import type { LogImport, PickedLog } from "@/hooks/use-log-import";
@@ -54,7 +55,13 @@ function PreviewTitle({ pickedLog }: { pickedLog: PickedLog }): ReactNode {
   );
 }
 
-export function ImportPreview({ pickedLog, pickFile, saveFlights }: ImportPreviewProps): ReactNode {
+export function ImportPreview({
+  pickedLog,
+  progress,
+  cancel,
+  pickFile,
+  saveFlights,
+}: ImportPreviewProps): ReactNode {
   const { t } = useLingui();
 
   const { log, newFlights, duplicateFlights } = pickedLog;
@@ -94,6 +101,9 @@ export function ImportPreview({ pickedLog, pickFile, saveFlights }: ImportPrevie
         }
       />
       <ScreenFooter>
+        {progress !== null && (
+          <TaskProgress label={t`Saving your flights`} fraction={progress} onCancel={cancel} />
+        )}
         {flightCount > 0 && (
           <Button
             label={plural(flightCount, { one: "Import # flight", other: "Import # flights" })}

@@ -11,19 +11,29 @@ import { Notice } from "@/components/ui/notice";
 import { Row } from "@/components/ui/row";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Section } from "@/components/ui/section";
+import { TaskProgress } from "@/components/ui/task-progress";
 import type { LogImport } from "@/hooks/use-log-import";
 import { getErrorMessage } from "@/lib/error-messages";
 
-export function ImportSources({ pickFile }: Pick<LogImport, "pickFile">): ReactNode {
+export function ImportSources({
+  pickFile,
+  progress,
+  cancel,
+}: Pick<LogImport, "pickFile" | "progress" | "cancel">): ReactNode {
   const { t } = useLingui();
   return (
     <ScrollScreen
       footer={
-        <Button
-          label={pickFile.error ? t`Choose another file` : t`Choose a CSV file`}
-          isLoading={pickFile.isPending}
-          onPress={pickFile.run}
-        />
+        <>
+          {progress !== null && (
+            <TaskProgress label={t`Reading your flights`} fraction={progress} onCancel={cancel} />
+          )}
+          <Button
+            label={pickFile.error ? t`Choose another file` : t`Choose a CSV file`}
+            isLoading={pickFile.isPending}
+            onPress={pickFile.run}
+          />
+        </>
       }
     >
       {pickFile.error ? (

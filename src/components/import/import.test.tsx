@@ -15,6 +15,33 @@ async function chooseFile(content: string | Uint8Array) {
   return services;
 }
 
+const LONG_LOG = buildFlightyLog(
+  ...Array.from({ length: 2000 }, (_, index) => ({ Flight: String(index + 1) })),
+);
+const TIMEOUT = { timeout: 20_000 };
+
+test("a long file shows its progress until the preview opens", async () => {
+  await chooseFile(LONG_LOG);
+  expect(await screen.findByText("Reading your flights", {}, TIMEOUT)).toBeOnTheScreen();
+  expect(await screen.findByText("Your flights from Flighty", {}, TIMEOUT)).toBeOnTheScreen();
+});
+
+test("Cancel while reading shows neither a preview nor an error", async () => {
+  await chooseFile(LONG_LOG);
+  await pressButton("Cancel");
+  await screen.findByRole("button", { name: "Choose a CSV file", busy: false }, TIMEOUT);
+  expect(screen.queryByText("Nothing was imported")).toBeNull();
+});
+
+test("Cancel while saving stores nothing and keeps the preview", async () => {
+  const { database } = await chooseFile(LONG_LOG);
+  const name = "Import 2,000 flights";
+  fireEvent.press(await screen.findByRole("button", { name }, TIMEOUT));
+  await pressButton("Cancel");
+  await screen.findByRole("button", { name, busy: false }, TIMEOUT);
+  expect(listFlights(database)).toEqual([]);
+});
+
 test("the preview saves nothing", async () => {
   const { database } = await chooseFile(buildFlightyLog({}));
   expect(await screen.findByText("London to New York")).toBeOnTheScreen();

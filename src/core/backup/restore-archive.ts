@@ -1,6 +1,7 @@
 import { refreshFlightRoute } from "@/core/flights/refresh-route";
 import { getEntitlement } from "@/core/settings/entitlement";
 import { removeUnreferencedFiles, TEMPORARY_DIRECTORY } from "@/core/storage/app-files";
+import type { TaskOptions } from "@/core/task";
 import type { Database } from "@/db/database";
 import { ARCHIVED_TABLES, isConstraintError } from "@/db/queries/archive";
 import { updateFlightRecord } from "@/db/queries/flights";
@@ -11,7 +12,6 @@ import type { FileStore } from "@/services/file-store";
 import type { Services } from "@/services/services";
 
 import { createInvalidArchiveError } from "./archive-format";
-import type { ArchiveTaskOptions } from "./archive-progress";
 import type { RecordCounts } from "./merge-plan";
 import { stageArchive, type StagedArchive } from "./stage-archive";
 
@@ -59,12 +59,13 @@ function commitArchive(services: RestoreServices, staged: StagedArchive): void {
 
 /**
  * Adds what the picked archive at `uri` has and this phone lacks, matched by id. Stored rows and
- * files stay as they are. After a failure or an abort nothing has changed.
+ * files stay as they are, except a recording that was restored in mid-flight. After a failure or an
+ * abort nothing has changed.
  */
 export async function restoreArchive(
   services: RestoreServices,
   uri: string,
-  options: ArchiveTaskOptions = {},
+  options: TaskOptions = {},
 ): Promise<RecordCounts> {
   const { fileStore, createId } = services;
   // A cancelled restore can still be cleaning up when the next one starts.

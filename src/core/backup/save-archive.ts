@@ -1,5 +1,6 @@
 import { getEntitlement } from "@/core/settings/entitlement";
 import { TEMPORARY_DIRECTORY } from "@/core/storage/app-files";
+import type { TaskOptions } from "@/core/task";
 import { toDeviceLocalTime, toIsoInstant } from "@/core/time/local-time";
 import type { Database } from "@/db/database";
 import {
@@ -20,16 +21,11 @@ import {
   MANIFEST_ENTRY_NAME,
   type Manifest,
 } from "./archive-format";
-import {
-  createProgress,
-  WORK_PER_DATA_BYTE,
-  type AdvanceProgress,
-  type ArchiveTaskOptions,
-} from "./archive-progress";
+import { createProgress, WORK_PER_DATA_BYTE, type AdvanceProgress } from "./archive-progress";
 import { assertFreeSpace } from "./free-space";
 import { assertZipLimits, createZipWriter, type ZipWriter } from "./zip-writer";
 
-export interface SaveArchiveOptions extends ArchiveTaskOptions {
+export interface SaveArchiveOptions extends TaskOptions {
   includesFilms: boolean;
 }
 

@@ -1,5 +1,6 @@
-import { TABLE_NAMES, type TableName } from "@/db/queries/archive";
-import { encodeJson } from "@/db/queries/json-rows";
+import type { TaskOptions } from "@/core/task";
+import { ARCHIVED_TABLES, TABLE_NAMES, type TableName } from "@/db/queries/archive";
+import { encodeJsonRows } from "@/db/queries/json-rows";
 import type { FileReader, FileStore } from "@/services/file-store";
 import type { Services } from "@/services/services";
 
@@ -12,12 +13,7 @@ import {
   validateArchiveValue,
   type Manifest,
 } from "./archive-format";
-import {
-  createProgress,
-  WORK_PER_DATA_BYTE,
-  type AdvanceProgress,
-  type ArchiveTaskOptions,
-} from "./archive-progress";
+import { createProgress, WORK_PER_DATA_BYTE, type AdvanceProgress } from "./archive-progress";
 import { assertFreeSpace } from "./free-space";
 import { createMergePlan, type MergePlan } from "./merge-plan";
 import { buildRowsSchema } from "./row-schemas";
@@ -80,9 +76,11 @@ async function stageTable<Name extends TableName>(
   for (const entry of entries.values()) {
     if (findEntryTable(entry.name) !== tableName) continue;
     const rows = validateArchiveValue(schema, readJsonEntry(reader, entry));
-    const newRows = mergeRow ? rows.map((row) => mergeRow(row)).filter(Boolean) : rows;
+    const newRows = mergeRow
+      ? rows.map((row) => mergeRow(row)).filter((row) => row !== null)
+      : rows;
     const path = `${directory}/page-${staged.pages.length}`;
-    fileStore.writeBytes(path, encodeJson(newRows));
+    fileStore.writeBytes(path, encodeJsonRows(ARCHIVED_TABLES[tableName], newRows));
     staged.pages.push({ tableName, path });
     await advance(getEntryWork(entry));
   }
@@ -132,7 +130,7 @@ export async function stageArchive(
   services: Pick<Services, "database" | "fileStore" | "createId">,
   reader: FileReader,
   directory: string,
-  options: ArchiveTaskOptions,
+  options: TaskOptions,
 ): Promise<StagedArchive> {
   const { fileStore } = services;
   const { manifest, entries } = readDirectory(reader);

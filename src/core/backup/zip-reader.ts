@@ -1,10 +1,11 @@
 // fflate's streaming Unzip ends an entry at the first bytes that look like a zip signature, which
 // a film can contain, and it checks neither sizes nor checksums. This reads the central directory.
-import { Inflate, strFromU8, ZipPassThrough } from "fflate";
+import { Inflate, strFromU8 } from "fflate";
 
 import type { FileReader } from "@/services/file-store";
 
 import { createInvalidArchiveError } from "./archive-format";
+import { updateCrc32 } from "./crc32";
 
 export interface ZipEntry {
   name: string;
@@ -23,7 +24,7 @@ const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
 const DEFLATE_METHOD = 8;
 
 const MAX_DIRECTORY_BYTES = 16 * 1024 * 1024;
-export const COPY_CHUNK_BYTES = 512 * 1024;
+export const COPY_CHUNK_BYTES = 2 * 1024 * 1024;
 /** Deflate expands at most about 1,000 times, which bounds the output of one chunk. */
 const INFLATE_CHUNK_BYTES = 16 * 1024;
 
@@ -38,7 +39,7 @@ function viewRecord(bytes: Uint8Array, { signature, length }: typeof END_RECORD)
   throw createInvalidArchiveError(`No zip record has signature=${signature.toString(16)}`);
 }
 
-/** Supports what `ZipWriter` produces: no Zip64, no encryption and no archive comment. */
+/** Supports stored and deflated entries, with no Zip64, no encryption and no archive comment. */
 export function listZipEntries(reader: FileReader): ZipEntry[] {
   const endBytes = readRange(reader, reader.size - END_RECORD.length, END_RECORD.length);
   const end = viewRecord(endBytes, END_RECORD);
@@ -92,9 +93,7 @@ function* inflateChunks(chunks: Iterable<Uint8Array>): Generator<Uint8Array> {
 
 /** Yields the entry's content. Throws as soon as it passes its stated size, or on a wrong CRC. */
 export function* readZipEntry(reader: FileReader, entry: ZipEntry): Generator<Uint8Array> {
-  // fflate exposes its CRC-32 only through this class.
-  const content = new ZipPassThrough(entry.name);
-  content.ondata = () => {};
+  let crc = 0;
   let size = 0;
   const storedChunks = readStoredChunks(reader, entry);
   for (const chunk of entry.isDeflated ? inflateChunks(storedChunks) : storedChunks) {
@@ -102,11 +101,10 @@ export function* readZipEntry(reader: FileReader, entry: ZipEntry): Generator<Ui
     if (size > entry.size) {
       throw createInvalidArchiveError(`entry=${entry.name} expands past size=${entry.size}`);
     }
-    content.push(chunk);
+    crc = updateCrc32(crc, chunk);
     yield chunk;
   }
-  content.push(new Uint8Array(), true);
-  if (size !== entry.size || content.crc !== entry.crc) {
+  if (size !== entry.size || crc !== entry.crc) {
     throw createInvalidArchiveError(`entry=${entry.name} has a wrong size or checksum`);
   }
 }

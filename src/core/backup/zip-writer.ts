@@ -1,19 +1,21 @@
-import { Zip, ZipDeflate, ZipPassThrough } from "fflate";
+import { Zip, type ZipInputFile } from "fflate";
 
 import { AppError } from "@/core/app-error";
 import { encodeJson } from "@/db/queries/json-rows";
 import type { FileReader, FileWriter } from "@/services/file-store";
 
 import type { AdvanceProgress } from "./archive-progress";
+import { updateCrc32 } from "./crc32";
 import { COPY_CHUNK_BYTES } from "./zip-reader";
 
 export interface ZipWriter {
   addJson(name: string, value: unknown): void;
-  /** Copies without compression, because photos and films are compressed already. */
   addFile(name: string, reader: FileReader, advance: AdvanceProgress): Promise<void>;
   getEntryCount(): number;
   finish(): void;
 }
+
+const STORED_METHOD = 0;
 
 // fflate writes no Zip64 records, and past these limits its output would be silently corrupt.
 const MAX_ZIP_BYTES = 2 ** 32 - 1;
@@ -27,7 +29,10 @@ export function assertZipLimits(byteCount: number, entryCount: number): void {
   );
 }
 
-/** Streams a zip file to `writer`, one entry after another. */
+/**
+ * Streams a zip file to `writer`, one entry after another. Nothing is compressed: photos and films
+ * are already, and deflating rows in interpreted JavaScript takes several times as long as the rest.
+ */
 export function createZipWriter(writer: FileWriter): ZipWriter {
   // Written outside fflate's callback, which would catch a write error and carry on.
   const pendingChunks: Uint8Array[] = [];
@@ -46,28 +51,30 @@ export function createZipWriter(writer: FileWriter): ZipWriter {
     }
   }
 
-  function addEntry<Entry extends ZipDeflate | ZipPassThrough>(entry: Entry): Entry {
+  /** Returns the function that appends to the new entry. */
+  function addEntry(filename: string): (chunk: Uint8Array, isFinal: boolean) => void {
+    const entry: ZipInputFile = { filename, compression: STORED_METHOD, size: 0, crc: 0 };
     entryCount++;
     zip.add(entry);
-    return entry;
+    return (chunk, isFinal) => {
+      entry.size += chunk.length;
+      entry.crc = updateCrc32(entry.crc, chunk);
+      entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, isFinal);
+      writePendingChunks();
+    };
   }
 
   return {
-    addJson(name, value) {
-      addEntry(new ZipDeflate(name, { level: 1 })).push(encodeJson(value), true);
-      writePendingChunks();
-    },
+    addJson: (name, value) => addEntry(name)(encodeJson(value), true),
 
     async addFile(name, reader, advance) {
-      const entry = addEntry(new ZipPassThrough(name));
+      const appendChunk = addEntry(name);
       for (let offset = 0; offset < reader.size; offset += COPY_CHUNK_BYTES) {
         const chunk = reader.read(offset, Math.min(COPY_CHUNK_BYTES, reader.size - offset));
-        entry.push(chunk);
-        writePendingChunks();
+        appendChunk(chunk, false);
         await advance(chunk.length);
       }
-      entry.push(new Uint8Array(), true);
-      writePendingChunks();
+      appendChunk(new Uint8Array(), true);
     },
 
     getEntryCount: () => entryCount,

@@ -7,9 +7,10 @@ import type { Flight, FlightInput } from "@/core/flights/flight";
 import { listFlights } from "@/core/flights/read-flights";
 import { createFlight } from "@/core/flights/save-flight";
 import { importFlights } from "@/core/imports/import-flights";
-import { parseFlightLog } from "@/core/imports/parse-flight-log";
+import { runStepsSync } from "@/core/steps";
 import { toIsoInstant, toLocalTime } from "@/core/time/local-time";
 import { buildSampleFlight, getSampleAirport } from "@dev/sample-flights";
+import { parseLogText } from "@test/flight-logs";
 import { createTestServices } from "@test/services";
 
 import { formatFlightsCsv } from "./flights-csv";
@@ -66,7 +67,7 @@ async function storeFlights(inputs: FlightInput[]) {
 
 async function exportAndImport(flights: Flight[]) {
   const services = await createTestServices();
-  importFlights(services, parseFlightLog(formatFlightsCsv(flights)));
+  runStepsSync(importFlights(services, parseLogText(formatFlightsCsv(flights))));
   return listFlights(services.database);
 }
 
@@ -98,7 +99,7 @@ test("times are written as the airports' local times", async () => {
 
 test("an airport code edited in a spreadsheet overrides the exported id", async () => {
   const csv = formatFlightsCsv(await storeFlights([buildSampleFlight()]));
-  expect(parseFlightLog(csv.replace(",JFK,", ",EWR,")).flights[0].arrIcao).toBe("KEWR");
+  expect(parseLogText(csv.replace(",JFK,", ",EWR,")).flights[0].arrIcao).toBe("KEWR");
 });
 
 test.each(["=1+1", "+1", "-1", "@SUM(A1)", " =1", "\t=1", "a;=1", "a\n=1", "＝1"])(

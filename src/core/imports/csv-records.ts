@@ -6,6 +6,8 @@ export interface CsvRecord {
   cells: string[];
 }
 
+const LINES_PER_PAGE = 1000;
+
 export function splitCsvLine(line: string, delimiter: string): string[] {
   return Papa.parse<string[]>(line, { delimiter, newline: "\n" }).data.at(0) ?? [];
 }
@@ -16,34 +18,41 @@ function removeSpaceBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(quotedCell, "$1$2");
 }
 
-/** Reads the non-blank records of `text`, whose lines end with LF, until it has `maxCount`. */
-export function readCsvRecords(
+/** Yields the non-blank records of `text`, whose lines end with LF, a page at a time. */
+export function* readCsvPages(
   text: string,
-  options: { delimiter: string; firstLine: number; maxCount: number },
-): CsvRecord[] {
-  const { delimiter, firstLine, maxCount } = options;
-  const source = removeSpaceBeforeQuotes(text, delimiter);
-  const records: CsvRecord[] = [];
+  { delimiter, firstLine }: { delimiter: string; firstLine: number },
+): Generator<CsvRecord[]> {
+  let remainingText = removeSpaceBeforeQuotes(text, delimiter);
   let line = firstLine;
-  let offset = 0;
 
-  Papa.parse<string[]>(source, {
-    delimiter,
-    newline: "\n",
-    step({ data, errors, meta }, parser) {
-      const sourceLines = source.slice(offset, meta.cursor).split("\n");
-      // An unescaped quote, which OpenFlights writes, extends one cell over the rows after it.
-      const rows =
-        errors.length === 0
-          ? [data]
-          : sourceLines.map((sourceLine) => splitCsvLine(sourceLine, delimiter));
-      rows.forEach((cells, index) => {
-        if (cells.some((cell) => cell.trim() !== "")) records.push({ line: line + index, cells });
-      });
-      line += sourceLines.length - 1;
-      offset = meta.cursor;
-      if (records.length >= maxCount) parser.abort();
-    },
-  });
-  return records;
+  function readPage(): CsvRecord[] {
+    const records: CsvRecord[] = [];
+    const lineLimit = line + LINES_PER_PAGE;
+    let offset = 0;
+    Papa.parse<string[]>(remainingText, {
+      delimiter,
+      newline: "\n",
+      // The fast mode would split all the remaining text for every page.
+      fastMode: false,
+      step({ data, errors, meta }, parser) {
+        const sourceLines = remainingText.slice(offset, meta.cursor).split("\n");
+        // An unescaped quote, which OpenFlights writes, extends one cell over the rows after it.
+        const rows =
+          errors.length === 0
+            ? [data]
+            : sourceLines.map((sourceLine) => splitCsvLine(sourceLine, delimiter));
+        rows.forEach((cells, index) => {
+          if (cells.some((cell) => cell.trim() !== "")) records.push({ line: line + index, cells });
+        });
+        line += sourceLines.length - 1;
+        offset = meta.cursor;
+        if (line >= lineLimit) parser.abort();
+      },
+    });
+    remainingText = line >= lineLimit ? remainingText.slice(offset) : "";
+    return records;
+  }
+
+  while (remainingText !== "") yield readPage();
 }

@@ -42,8 +42,9 @@ export function inferDateOrder(cells: readonly string[]): DateOrder {
 
 function joinDate(year: string, month?: string, day?: string): string | null {
   const century = Number(year) < CENTURY_PIVOT ? "20" : "19";
-  const parts = [year.length === 2 ? century + year : year, month, day];
-  const date = parts.flatMap((part) => part?.padStart(2, "0") ?? []).join("-");
+  let date = year.length === 2 ? century + year : year;
+  if (month) date += `-${month.padStart(2, "0")}`;
+  if (day) date += `-${day.padStart(2, "0")}`;
   return /^(19|20)/.test(date) && isCalendarDate(`${date}-01-01`.slice(0, 10)) ? date : null;
 }
 

@@ -3,17 +3,22 @@ import { expect, test } from "vitest";
 
 import { listFlights } from "@/core/flights/read-flights";
 import { getEntitlement } from "@/core/settings/entitlement";
+import { runSteps, runStepsSync } from "@/core/steps";
 import { prepareStorage } from "@/core/storage/prepare-storage";
 import { addDays } from "@/core/time/local-time";
 import type { Services } from "@/services/services";
 import { addSampleFlight } from "@dev/sample-flights";
 import { formatFlightyLog } from "@dev/sample-log";
 import { dumpTables, failWrites } from "@test/failures";
-import { buildFlightradarLog, buildFlightyLog, buildOpenFlightsLog } from "@test/flight-logs";
+import {
+  buildFlightradarLog,
+  buildFlightyLog,
+  buildOpenFlightsLog,
+  parseLogText,
+} from "@test/flight-logs";
 import { createTestServices } from "@test/services";
 
 import { importFlights, previewImport } from "./import-flights";
-import { parseFlightLog } from "./parse-flight-log";
 
 const LARGE_LOG = formatFlightyLog(
   Array.from({ length: 600 }, (_, index) => ({
@@ -24,7 +29,7 @@ const LARGE_LOG = formatFlightyLog(
 );
 
 function importText(services: Services, text: string) {
-  return importFlights(services, parseFlightLog(text));
+  return runStepsSync(importFlights(services, parseLogText(text)));
 }
 
 test("importing 600 rows twice stores 600 flights", async () => {
@@ -36,7 +41,7 @@ test("importing 600 rows twice stores 600 flights", async () => {
 test("the preview of a repeated import lists every row as a duplicate", async () => {
   const services = await createTestServices();
   importText(services, LARGE_LOG);
-  const preview = previewImport(services.database, parseFlightLog(LARGE_LOG));
+  const preview = runStepsSync(previewImport(services.database, parseLogText(LARGE_LOG)));
   expect(preview.duplicateFlights).toHaveLength(600);
 });
 
@@ -99,4 +104,23 @@ test("a failure at the last row removes the rows before it", async () => {
   );
   expect(() => importText(services, LARGE_LOG)).toThrow();
   expect(listFlights(services.database)).toEqual([]);
+});
+
+test("no flight is stored before the last step", async () => {
+  const services = await createTestServices();
+  const steps = importFlights(services, parseLogText(LARGE_LOG));
+  const storedCounts = Array.from(steps, () => listFlights(services.database).length);
+  expect(new Set(storedCounts)).toEqual(new Set([0]));
+});
+
+test("a cancelled import changes nothing", async () => {
+  const services = await createTestServices();
+  const expected = dumpTables(services.database);
+  const controller = new AbortController();
+  const onProgress = (fraction: number) => fraction > 0 && controller.abort();
+  const steps = importFlights(services, parseLogText(LARGE_LOG));
+  await expect(runSteps(steps, { signal: controller.signal, onProgress })).rejects.toThrow(
+    "aborted",
+  );
+  expect(dumpTables(services.database)).toEqual(expected);
 });

@@ -1,8 +1,11 @@
+import type { Airport } from "@/core/airports/airport";
 import { listFlights } from "@/core/flights/read-flights";
 import { buildFlightRecord, getInputAirports } from "@/core/flights/save-flight";
+import type { Steps } from "@/core/steps";
 import { toIsoInstant } from "@/core/time/local-time";
 import type { Database } from "@/db/database";
-import { insertImportedFlights } from "@/db/queries/imports";
+import { splitIntoBatches } from "@/db/queries/batches";
+import { encodeFlightPage, insertImportedFlights } from "@/db/queries/imports";
 import type { Services } from "@/services/services";
 
 import { findDuplicates } from "./match-flights";
@@ -13,25 +16,37 @@ export interface ImportPreview {
   duplicateFlights: LoggedFlight[];
 }
 
-export function previewImport(database: Database, { flights }: FlightLog): ImportPreview {
-  const duplicates = findDuplicates(flights, listFlights(database));
+export function* previewImport(database: Database, { flights }: FlightLog): Steps<ImportPreview> {
+  const storedFlights = listFlights(database);
+  yield;
+  const duplicates = findDuplicates(flights, storedFlights);
   return {
     newFlights: flights.filter((flight) => !duplicates.has(flight)),
     duplicateFlights: flights.filter((flight) => duplicates.has(flight)),
   };
 }
 
-/** Saves the flights of `log` that are not stored yet, all or none. Returns their count. */
-export function importFlights(
+/**
+ * Saves the flights of `log` that are not stored yet, and returns their count. Only the last step
+ * writes, in one transaction, so a failure or a cancellation leaves nothing behind.
+ */
+export function* importFlights(
   { database, clock, createId }: Pick<Services, "database" | "clock" | "createId">,
   log: FlightLog,
-): number {
-  const { newFlights } = previewImport(database, log);
+): Steps<number> {
+  const { newFlights } = yield* previewImport(database, log);
   const createdAt = toIsoInstant(clock.now());
-  const records = newFlights.map((flight) => buildFlightRecord(flight, createId(), createdAt));
-  const airportsById = new Map(
-    newFlights.flatMap(getInputAirports).map((airport) => [airport.id, airport]),
-  );
-  insertImportedFlights(database, records, [...airportsById.values()]);
-  return records.length;
+  const airportsById = new Map<string, Airport>();
+  const pages: Uint8Array[] = [];
+  const batches = splitIntoBatches(newFlights);
+  for (const batch of batches) {
+    yield pages.length / batches.length;
+    pages.push(
+      encodeFlightPage(batch.map((flight) => buildFlightRecord(flight, createId(), createdAt))),
+    );
+    for (const airport of batch.flatMap(getInputAirports)) airportsById.set(airport.id, airport);
+  }
+  yield;
+  insertImportedFlights(database, pages, [...airportsById.values()]);
+  return newFlights.length;
 }

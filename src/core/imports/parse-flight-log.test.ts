@@ -3,9 +3,12 @@ import Papa from "papaparse";
 import { describe, expect, test } from "vitest";
 
 import { AppError } from "@/core/app-error";
-import { buildFlightradarLog, buildFlightyLog, buildOpenFlightsLog } from "@test/flight-logs";
-
-import { parseFlightLog } from "./parse-flight-log";
+import {
+  buildFlightradarLog,
+  buildFlightyLog,
+  buildOpenFlightsLog,
+  parseLogText,
+} from "@test/flight-logs";
 
 const CLEAN_LOGS = {
   Flighty: buildFlightyLog({}, { Flight: "178" }),
@@ -36,22 +39,22 @@ const VARIANTS: Record<string, (text: string) => string> = {
 };
 
 function parseFlights(text: string) {
-  const { flights, skippedRows } = parseFlightLog(text);
+  const { flights, skippedRows } = parseLogText(text);
   return { flights: flights.map(({ line, ...flight }) => flight), skippedRows };
 }
 
 function parseDates(...dates: string[]) {
-  const log = parseFlightLog(buildOpenFlightsLog(...dates.map((date) => ({ date }))));
+  const log = parseLogText(buildOpenFlightsLog(...dates.map((date) => ({ date }))));
   return log.flights.map((flight) => flight.date);
 }
 
 function expectError(text: string, error: Partial<AppError>) {
-  expect(() => parseFlightLog(text)).toThrow(expect.objectContaining(error));
+  expect(() => parseLogText(text)).toThrow(expect.objectContaining(error));
 }
 
 describe.each(Object.entries(CLEAN_LOGS))("%s", (format, cleanLog) => {
   test("is detected by its header", () => {
-    expect(parseFlightLog(cleanLog)).toMatchObject({ format, flights: [{}, {}], skippedRows: [] });
+    expect(parseLogText(cleanLog)).toMatchObject({ format, flights: [{}, {}], skippedRows: [] });
   });
 
   test.each(Object.entries(VARIANTS))("gives the same flights with %s", (_name, rewrite) => {
@@ -64,7 +67,7 @@ describe.each(Object.entries(CLEAN_LOGS))("%s", (format, cleanLog) => {
       fc.property(fc.nat(cleanLog.length), fc.nat(5), insertions, (offset, length, insertion) => {
         const text = cleanLog.slice(0, offset) + insertion + cleanLog.slice(offset + length);
         try {
-          expect(parseFlightLog(text).format).toBeDefined();
+          expect(parseLogText(text).format).toBeDefined();
         } catch (error) {
           expect((error as AppError).code).toMatch(/^import_/);
         }
@@ -96,17 +99,17 @@ test("a file that mixes both orders does not settle an ambiguous date", () => {
 });
 
 test.each(["2023-02-30", "2023-13", "0000", "soon", ""])("skips the date '%s'", (date) => {
-  const { skippedRows } = parseFlightLog(buildOpenFlightsLog({ date }));
+  const { skippedRows } = parseLogText(buildOpenFlightsLog({ date }));
   expect(skippedRows).toMatchObject([{ reason: "invalid_date", value: date }]);
 });
 
 test("skips a row whose time cannot be read", () => {
-  const { skippedRows } = parseFlightLog(buildFlightradarLog({ departs: "25:00" }));
+  const { skippedRows } = parseLogText(buildFlightradarLog({ departs: "25:00" }));
   expect(skippedRows).toMatchObject([{ reason: "invalid_value", column: "Dep time" }]);
 });
 
 test.each(["1999-08-01 7:30 PM", "36373.8125"])("reads the time in %s", (date) => {
-  const { flights } = parseFlightLog(buildOpenFlightsLog({ date }));
+  const { flights } = parseLogText(buildOpenFlightsLog({ date }));
   expect(flights[0].schedDep).toBe("1999-08-01T16:30:00.000Z");
 });
 
@@ -122,7 +125,7 @@ test("names a missing column", () => {
 });
 
 test("accepts 20,000 rows", () => {
-  const log = parseFlightLog(buildOpenFlightsLog() + "1999,HEL,ARN\n".repeat(20_000));
+  const log = parseLogText(buildOpenFlightsLog() + "1999,HEL,ARN\n".repeat(20_000));
   expect(log.flights).toHaveLength(20_000);
 });
 
@@ -130,4 +133,15 @@ test("refuses 20,001 rows", () => {
   expectError(buildOpenFlightsLog() + "1999,HEL,ARN\n".repeat(20_001), {
     code: "import_too_many_rows",
   });
+});
+
+test("every row of a long file with multi-line notes keeps its line number", () => {
+  const rows = Array.from({ length: 1200 }, () => ({ note: "one\ntwo\nthree" }));
+  const { flights } = parseLogText(buildOpenFlightsLog(...rows));
+  expect(flights.map(({ line }) => line)).toEqual(rows.map((_, index) => 2 + 3 * index));
+});
+
+test("a date at the end of a long file settles the order of the first", () => {
+  const dates = [...Array.from({ length: 1500 }, () => "03/04/2024"), "25/04/2024"];
+  expect(parseDates(...dates)[0]).toBe("2024-04-03");
 });

@@ -1,7 +1,8 @@
 import { AppError } from "@/core/app-error";
 import { getDurationMin, type FlightInput } from "@/core/flights/flight";
+import type { Steps } from "@/core/steps";
 
-import { readCsvRecords, type CsvRecord } from "./csv-records";
+import { readCsvPages, type CsvRecord } from "./csv-records";
 import { inferDateOrder } from "./date-cells";
 import { SkippedRowError, type LogEntry, type LogFormatName, type SkipReason } from "./log-format";
 import { findLogHeader, type LogHeader } from "./log-header";
@@ -34,6 +35,7 @@ export interface FlightLog {
 
 const MAX_LOG_BYTES = 20 * 1024 * 1024;
 const MAX_ROW_COUNT = 20_000;
+const ROWS_PER_STEP = 100;
 const PLAIN_CELL_PATTERN = /^[!-~]*$/;
 
 export function assertLogSize(byteCount: number): void {
@@ -51,13 +53,25 @@ function cleanCell(cell: string): string {
     .trim();
 }
 
-function createRows(records: CsvRecord[], { format, columnIndices }: LogHeader): LogRow[] {
+function* readRows(body: string, header: LogHeader): Steps<LogRow[]> {
+  const { format, columnIndices, delimiter } = header;
   function getCell({ cells }: CsvRecord, column: string): string {
     return cleanCell(cells[columnIndices.get(column) ?? -1] ?? "");
   }
-  const dateOrder = inferDateOrder(
-    records.flatMap((record) => format.dateColumns.map((column) => getCell(record, column))),
-  );
+
+  const records: CsvRecord[] = [];
+  const dateCells: string[] = [];
+  for (const page of readCsvPages(body, { delimiter, firstLine: header.line + 1 })) {
+    if (records.length + page.length > MAX_ROW_COUNT) {
+      throw new AppError("import_too_many_rows", `The row count exceeds ${MAX_ROW_COUNT}`);
+    }
+    for (const record of page) {
+      records.push(record);
+      for (const column of format.dateColumns) dateCells.push(getCell(record, column));
+    }
+    yield;
+  }
+  const dateOrder = inferDateOrder(dateCells);
   return records.map((record) => ({
     line: record.line,
     dateOrder,
@@ -87,27 +101,21 @@ function toSkippedRow(row: LogRow, rowIndex: number, error: SkippedRowError): Sk
  * Reads a CSV export of Flighty, myFlightradar24, OpenFlights or this app. A row that cannot be
  * read is reported in `skippedRows`; a file that cannot be read throws an `import_` error.
  */
-export function parseFlightLog(text: string): FlightLog {
+export function* parseFlightLog(text: string): Steps<FlightLog> {
   assertLogSize(text.length);
   const source = text.replace(/^\uFEFF/, "").replace(/\r\n?/g, "\n");
   const header = findLogHeader(source);
-  const records = readCsvRecords(source.slice(header.bodyOffset), {
-    delimiter: header.delimiter,
-    firstLine: header.line + 1,
-    maxCount: MAX_ROW_COUNT + 1,
-  });
-  if (records.length > MAX_ROW_COUNT) {
-    throw new AppError("import_too_many_rows", `The row count exceeds ${MAX_ROW_COUNT}`);
-  }
+  const rows = yield* readRows(source.slice(header.bodyOffset), header);
 
   const log: FlightLog = { format: header.format.name, flights: [], skippedRows: [] };
-  createRows(records, header).forEach((row, rowIndex) => {
+  for (const [rowIndex, row] of rows.entries()) {
+    if (rowIndex % ROWS_PER_STEP === 0) yield rowIndex / rows.length;
     try {
       log.flights.push(toLoggedFlight(header.format.readEntry(row), row.line));
     } catch (error) {
       if (!(error instanceof SkippedRowError)) throw error;
       log.skippedRows.push(toSkippedRow(row, rowIndex, error));
     }
-  });
+  }
   return log;
 }

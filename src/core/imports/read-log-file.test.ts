@@ -31,3 +31,10 @@ test("refuses a file over 20 MB without reading it", async () => {
     code: "import_file_too_large",
   });
 });
+
+test("reports rising progress for a long file", async () => {
+  const uri = toDataUri(buildFlightyLog(...Array.from({ length: 400 }, () => ({}))));
+  const fractions: number[] = [];
+  await readLogFile(createMemoryFileStore(), uri, { onProgress: (value) => fractions.push(value) });
+  expect(fractions).toEqual([0, 0.25, 0.5, 0.75]);
+});

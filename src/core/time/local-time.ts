@@ -5,6 +5,7 @@ import { AppError } from "@/core/app-error";
 import { DAY_MS, MINUTE_MS } from "./durations";
 import { getZone } from "./time-zone";
 
+const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 const UTC_OPTIONS = { zone: FixedOffsetZone.utcInstance, locale: "en-US" };
 
 /** A reading of a wall clock: YYYY-MM-DD and HH:MM. */
@@ -26,10 +27,9 @@ function splitWallClock(wallClockMs: number): LocalTime {
   return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
 }
 
-/** Whether `date` is a day of the calendar, as YYYY-MM-DD. `Date.parse` also accepts 30 February. */
+/** Whether `date` is a day of the calendar, as YYYY-MM-DD. `Date` also accepts 30 February. */
 export function isCalendarDate(date: string): boolean {
-  const epochMs = Date.parse(date);
-  return !Number.isNaN(epochMs) && splitWallClock(epochMs).date === date;
+  return DATE_PATTERN.test(date) && new Date(date).getUTCDate() === Number(date.slice(8));
 }
 
 /** `time` may have seconds. Throws `invalid_local_time`. */

@@ -8,6 +8,8 @@ import { airports, flightRoutes, flights } from "@/db/schema/flights";
 import { recordings, routePoints } from "@/db/schema/recordings";
 import { settings } from "@/db/schema/settings";
 
+import { decodeRows } from "./decode-rows";
+
 /** The tables that an archive holds, each after those that it references. */
 export const ARCHIVED_TABLES = {
   settings,
@@ -54,14 +56,18 @@ export function* selectPages<Name extends TableName>(
 ): Generator<TableRow<Name>[]> {
   const table: SQLiteTable = ARCHIVED_TABLES[name];
   const rowId = sql<number>`rowid`;
-  const selection = { rowId, row: getTableColumns(table) };
+  const columns = getTableColumns(table);
+  const rowIdIndex = Object.keys(columns).length;
   let lastRowId = 0;
   for (;;) {
-    const query = database.select(selection).from(table).where(gt(rowId, lastRowId));
-    const page = query.orderBy(rowId).limit(pageSize).all();
-    if (page.length === 0) return;
-    lastRowId = page[page.length - 1].rowId;
-    yield page.map(({ row }) => row as TableRow<Name>);
+    const query = database
+      .select({ ...columns, rowId })
+      .from(table)
+      .where(gt(rowId, lastRowId));
+    const valueRows = query.orderBy(rowId).limit(pageSize).values();
+    if (valueRows.length === 0) return;
+    lastRowId = valueRows[valueRows.length - 1][rowIdIndex];
+    yield decodeRows(columns, valueRows) as TableRow<Name>[];
   }
 }
 

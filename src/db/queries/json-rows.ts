@@ -8,17 +8,23 @@ export function encodeJson(value: unknown): Uint8Array {
   return new TextEncoder().encode(JSON.stringify(value));
 }
 
+/** Encodes whole `rows` for `insertJsonRows`, each as an array in the order of the columns. */
+export function encodeJsonRows(table: SQLiteTable, rows: readonly object[]): Uint8Array {
+  const keys = Object.keys(getTableColumns(table));
+  return encodeJson(rows.map((row) => keys.map((key) => row[key as keyof object])));
+}
+
 /**
- * Inserts `json`, an array of whole rows as UTF-8, and keeps every row that already exists. SQLite
- * does the parsing, which is several times faster than binding each value from JavaScript.
+ * Inserts the result of `encodeJsonRows` and keeps every row that already exists. SQLite does the
+ * parsing, which is several times faster than binding each value from JavaScript.
  */
 export function insertJsonRows(database: Database, table: SQLiteTable, json: Uint8Array): void {
   const keys = Object.keys(getTableColumns(table));
   const columnNames = keys.map((key) => sql.identifier(toSnakeCase(key)));
-  const values = keys.map((key) => sql`value ->> ${key}`);
-  // Without a WHERE clause, SQLite would parse ON as part of a join.
+  const values = keys.map((_, index) => sql`json_extract(cells, ${`$[${index}]`})`);
+  // MATERIALIZED parses a row once for all columns. Without WHERE, ON would be read as a join's.
   database.run(sql`
+    WITH parsed(cells) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(CAST(${json} AS TEXT)))
     INSERT INTO ${table} (${sql.join(columnNames, sql`, `)})
-    SELECT ${sql.join(values, sql`, `)} FROM json_each(CAST(${json} AS TEXT))
-    WHERE true ON CONFLICT DO NOTHING`);
+    SELECT ${sql.join(values, sql`, `)} FROM parsed WHERE true ON CONFLICT DO NOTHING`);
 }

@@ -1,11 +1,9 @@
 import { expect, test } from "vitest";
 
-import { buildFlightradarLog } from "@test/flight-logs";
-
-import { parseFlightLog } from "../parse-flight-log";
+import { buildFlightradarLog, parseLogText } from "@test/flight-logs";
 
 function parseRow(row: Record<string, string>) {
-  return parseFlightLog(buildFlightradarLog(row)).flights[0];
+  return parseLogText(buildFlightradarLog(row)).flights[0];
 }
 
 test("reads a flight", () => {
@@ -21,7 +19,7 @@ test("reads a flight", () => {
 });
 
 test("reports a row with an unknown airport and imports the others", () => {
-  const log = parseFlightLog(buildFlightradarLog({}, { from: "Unknown field" }));
+  const log = parseLogText(buildFlightradarLog({}, { from: "Unknown field" }));
   expect(log.flights.map((flight) => flight.durationMin)).toEqual([80]);
   expect(log.skippedRows).toMatchObject([
     { rowIndex: 1, line: 4, reason: "unknown_airport", value: "Unknown field" },

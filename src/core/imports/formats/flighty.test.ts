@@ -1,11 +1,9 @@
 import { expect, test } from "vitest";
 
-import { buildFlightyLog } from "@test/flight-logs";
-
-import { parseFlightLog } from "../parse-flight-log";
+import { buildFlightyLog, parseLogText } from "@test/flight-logs";
 
 function parseRow(row: Record<string, string>) {
-  return parseFlightLog(buildFlightyLog(row)).flights[0];
+  return parseLogText(buildFlightyLog(row)).flights[0];
 }
 
 test("reads a flight with airport-local times", () => {
@@ -36,11 +34,11 @@ test("uses runway times where gate times are empty", () => {
 });
 
 test("discards the booking reference", () => {
-  expect(JSON.stringify(parseFlightLog(buildFlightyLog({}, { To: "" })))).not.toContain("ZX9Q7K");
+  expect(JSON.stringify(parseLogText(buildFlightyLog({}, { To: "" })))).not.toContain("ZX9Q7K");
 });
 
 test.each(["true", "TRUE", "WAHR"])("skips a flight with Canceled=%s", (value) => {
-  expect(parseFlightLog(buildFlightyLog({ Canceled: value }))).toMatchObject({
+  expect(parseLogText(buildFlightyLog({ Canceled: value }))).toMatchObject({
     flights: [],
     skippedRows: [{ reason: "cancelled" }],
   });

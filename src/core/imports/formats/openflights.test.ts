@@ -1,11 +1,9 @@
 import { expect, test } from "vitest";
 
-import { buildOpenFlightsLog } from "@test/flight-logs";
-
-import { parseFlightLog } from "../parse-flight-log";
+import { buildOpenFlightsLog, parseLogText } from "@test/flight-logs";
 
 function parseRow(row: Record<string, string>) {
-  return parseFlightLog(buildOpenFlightsLog(row)).flights[0];
+  return parseLogText(buildOpenFlightsLog(row)).flights[0];
 }
 
 test("the arrival is the departure plus the duration", () => {
@@ -39,12 +37,12 @@ test.each([
 test.each(['A "smooth" flight', 'They said "welcome"', 'Legroom of 31"'])(
   "the unescaped note %s loses no row",
   (note) => {
-    const log = parseFlightLog(buildOpenFlightsLog({ note }, { to: "OSL" }, { to: "CPH" }));
+    const log = parseLogText(buildOpenFlightsLog({ note }, { to: "OSL" }, { to: "CPH" }));
     expect(log.flights.map((flight) => flight.arrIcao)).toEqual(["ESSA", "ENGM", "EKCH"]);
   },
 );
 
 test("line numbers count the lines of a multi-line note", () => {
-  const log = parseFlightLog(buildOpenFlightsLog({ note: "one\ntwo" }, { to: "" }));
+  const log = parseLogText(buildOpenFlightsLog({ note: "one\ntwo" }, { to: "" }));
   expect(log.skippedRows).toMatchObject([{ line: 4, column: "To" }]);
 });

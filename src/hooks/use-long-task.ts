@@ -1,26 +1,26 @@
 import { useEffect, useRef, useState } from "react";
 
-import type { ArchiveTaskOptions } from "@/core/backup/archive-progress";
+import type { TaskOptions } from "@/core/task";
 
 import { useServices } from "./use-services";
 
-export interface ArchiveTask {
+export interface LongTask {
   /** From 0 to 1, or null while no task runs. */
   progress: number | null;
   /** Resolves to null if the task is cancelled. */
-  runTask<Result>(task: (options: ArchiveTaskOptions) => Promise<Result>): Promise<Result | null>;
+  runTask<Result>(task: (options: TaskOptions) => Promise<Result>): Promise<Result | null>;
   cancel: () => void;
 }
 
-/** Runs a save or a restore with the screen awake. Leaving the screen cancels it. */
-export function useArchiveTask(): ArchiveTask {
+/** Runs an import or an archive task with the screen awake. Leaving the screen cancels it. */
+export function useLongTask(): LongTask {
   const { keepAwake } = useServices();
   const [progress, setProgress] = useState<number | null>(null);
   const controller = useRef<AbortController | null>(null);
   useEffect(() => () => controller.current?.abort(), []);
 
   function runTask<Result>(
-    task: (options: ArchiveTaskOptions) => Promise<Result>,
+    task: (options: TaskOptions) => Promise<Result>,
   ): Promise<Result | null> {
     controller.current = new AbortController();
     const { signal } = controller.current;
