@@ -1,6 +1,7 @@
 import { selectIds, type TableName, type TableRow } from "@/db/queries/archive";
 import { selectAllFlights } from "@/db/queries/flights";
 import { hasPublicPath } from "@/db/queries/public-paths";
+import { selectRecording, type Recording } from "@/db/queries/recordings";
 import type { Services } from "@/services/services";
 
 import { createInvalidArchiveError, type Manifest } from "./archive-format";
@@ -24,8 +25,18 @@ export interface MergePlan {
   destinationPaths: Map<string, string>;
   /** Stored flights that gain a public path, which was paid for on the other phone. */
   newPathFlightIds: Set<string>;
+  /** Stored recordings that the archive's later copy replaces, with their points. */
+  replacedRecordingIds: Set<string>;
   /** Flights whose route must be derived again. */
   changedFlightIds: Set<string>;
+}
+
+/** Whether `stored` was restored while it still ran on another phone, and `archived` has more of it. */
+function isLaterCopy(archived: Recording, stored: Recording): boolean {
+  // A recording that ended on the phone has a stop reason. One that a restore stopped has none.
+  if (stored.state === "recording" || stored.stopReason !== null) return false;
+  if (archived.pointCount !== stored.pointCount) return archived.pointCount > stored.pointCount;
+  return archived.stopReason !== null;
 }
 
 export function createMergePlan(
@@ -33,9 +44,10 @@ export function createMergePlan(
   manifest: Manifest,
 ): MergePlan {
   const storedFlights = new Map(selectAllFlights(database).map((flight) => [flight.id, flight]));
-  const storedRecordingIds = selectIds(database, "recordings");
   const storedPhotoIds = selectIds(database, "photos");
   const storedFilmIds = selectIds(database, "films");
+  const keptRecordingIds = selectIds(database, "recordings");
+  const replacedRecordingIds = new Set<string>();
   const flightIdsLackingPath = new Set<string>();
   const counts = { flightCount: 0, recordingCount: 0, photoCount: 0, filmCount: 0 };
   const destinationPaths = new Map<string, string>();
@@ -70,7 +82,12 @@ export function createMergePlan(
     flightRoutes: (row) => (storedFlights.has(row.flightId) ? null : row),
 
     recordings(row) {
-      if (storedRecordingIds.has(row.id)) return null;
+      const stored = selectRecording(database, row.id);
+      if (stored) {
+        if (!isLaterCopy(row, stored)) return null;
+        keptRecordingIds.delete(row.id);
+        replacedRecordingIds.add(row.id);
+      }
       counts.recordingCount++;
       const isRunning = row.state === "recording";
       if (isRunning || storedFlights.has(row.flightId)) changedFlightIds.add(row.flightId);
@@ -79,7 +96,7 @@ export function createMergePlan(
     },
 
     routePoints(row) {
-      if (row.recordingId !== null) return storedRecordingIds.has(row.recordingId) ? null : row;
+      if (row.recordingId !== null) return keptRecordingIds.has(row.recordingId) ? null : row;
       if (!storedFlights.has(row.flightId)) return row;
       if (!flightIdsLackingPath.has(row.flightId)) return null;
       newPathFlightIds.add(row.flightId);
@@ -104,5 +121,12 @@ export function createMergePlan(
     filmFlights: (row) => (storedFilmIds.has(row.filmId) ? null : row),
   };
 
-  return { mergers, counts, destinationPaths, newPathFlightIds, changedFlightIds };
+  return {
+    mergers,
+    counts,
+    destinationPaths,
+    newPathFlightIds,
+    replacedRecordingIds,
+    changedFlightIds,
+  };
 }

@@ -1,7 +1,9 @@
-import { expect, test } from "vitest";
+import { unzipSync, zipSync } from "fflate";
+import { describe, expect, test } from "vitest";
 
 import { deleteFlight } from "@/core/flights/delete-flight";
 import { getFlight, listFlights } from "@/core/flights/read-flights";
+import { stopRecording } from "@/core/recording/phone-recording";
 import { getEntitlement } from "@/core/settings/entitlement";
 import { getSettings, updateSettings } from "@/core/settings/settings";
 import { deleteAllData } from "@/core/storage/delete-all-data";
@@ -17,7 +19,7 @@ import {
   restoreArchiveBytes,
   saveArchiveBytes,
 } from "@test/archives";
-import { dumpTables } from "@test/failures";
+import { dumpTables, failWrites } from "@test/failures";
 import { createLeg, createRecordingFixture } from "@test/recording";
 import { createTestServices } from "@test/services";
 
@@ -103,6 +105,66 @@ test("a running recording is restored as stopped", async () => {
   const newPhone = await createTestServices();
   await restoreArchiveBytes(newPhone, await saveArchiveBytes(fixture.services));
   expect(dumpTables(newPhone.database).recordings).toMatchObject([{ state: "stopped" }]);
+});
+
+describe("a recording that was restored in mid-flight", () => {
+  async function restoreInMidFlight() {
+    const fixture = await createRecordingFixture();
+    await fixture.start();
+    await fixture.deliver(createLeg(0, 2000, 250));
+    const midFlightArchive = await saveArchiveBytes(fixture.services);
+    const newPhone = await createTestServices();
+    await restoreArchiveBytes(newPhone, midFlightArchive);
+    return { fixture, oldPhone: fixture.services, newPhone, midFlightArchive };
+  }
+
+  test.each([
+    ["more points", createLeg(2005, 4000, 250, 501_250)],
+    ["the same points", []],
+  ])("is completed by an archive in which it has ended with %s", async (_name, laterFixes) => {
+    const { fixture, oldPhone, newPhone } = await restoreInMidFlight();
+    await fixture.deliver(laterFixes);
+    await stopRecording(oldPhone);
+    await restoreArchiveBytes(newPhone, await saveArchiveBytes(oldPhone));
+    expect(await dumpPhone(newPhone)).toEqual(await dumpPhone(oldPhone));
+  });
+
+  test("is extended by an archive in which it still runs", async () => {
+    const { fixture, oldPhone, newPhone } = await restoreInMidFlight();
+    await fixture.deliver(createLeg(2005, 4000, 250, 501_250));
+    await restoreArchiveBytes(newPhone, await saveArchiveBytes(oldPhone));
+    expect(dumpTables(newPhone.database).route_points).toHaveLength(801);
+  });
+
+  test("is not shortened by an earlier archive", async () => {
+    const { fixture, oldPhone, newPhone, midFlightArchive } = await restoreInMidFlight();
+    await fixture.deliver(createLeg(2005, 4000, 250, 501_250));
+    await restoreArchiveBytes(newPhone, await saveArchiveBytes(oldPhone));
+    await restoreArchiveBytes(newPhone, midFlightArchive);
+    expect(dumpTables(newPhone.database).route_points).toHaveLength(801);
+  });
+
+  test("keeps its points if the later archive cannot be written", async () => {
+    const { oldPhone, newPhone } = await restoreInMidFlight();
+    await stopRecording(oldPhone);
+    const expected = await dumpPhone(newPhone);
+    failWrites(newPhone.database, "INSERT", "route_points");
+    await expect(restoreArchiveBytes(newPhone, await saveArchiveBytes(oldPhone))).rejects.toThrow();
+    expect(await dumpPhone(newPhone)).toEqual(expected);
+  });
+
+  test("does not stop the original when it is restored back", async () => {
+    const { fixture, oldPhone, newPhone } = await restoreInMidFlight();
+    await restoreArchiveBytes(oldPhone, await saveArchiveBytes(newPhone));
+    expect(fixture.listRecordings()).toMatchObject([{ state: "recording" }]);
+  });
+});
+
+test("an archive with deflated entries restores whole", async () => {
+  const { services } = await createFilledPhone();
+  const newPhone = await createTestServices();
+  await restoreArchiveBytes(newPhone, zipSync(unzipSync(await saveArchiveBytes(services))));
+  expect(await dumpPhone(newPhone)).toEqual(await dumpPhone(services));
 });
 
 test.each([

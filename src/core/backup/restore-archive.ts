@@ -6,6 +6,7 @@ import type { Database } from "@/db/database";
 import { ARCHIVED_TABLES, isConstraintError } from "@/db/queries/archive";
 import { updateFlightRecord } from "@/db/queries/flights";
 import { insertJsonRows } from "@/db/queries/json-rows";
+import { deleteRecordingRow } from "@/db/queries/recordings";
 import { upsertEntitlement } from "@/db/queries/settings";
 import { runInTransaction } from "@/db/queries/transaction";
 import type { FileStore } from "@/services/file-store";
@@ -28,6 +29,7 @@ function readFileSync(fileStore: FileStore, path: string): Uint8Array {
 
 function writeRows(database: Database, fileStore: FileStore, staged: StagedArchive): void {
   const { manifest, plan, pages } = staged;
+  for (const recordingId of plan.replacedRecordingIds) deleteRecordingRow(database, recordingId);
   for (const { tableName, path } of pages) {
     insertJsonRows(database, ARCHIVED_TABLES[tableName], readFileSync(fileStore, path));
   }

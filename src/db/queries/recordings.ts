@@ -49,10 +49,16 @@ export function updateRecording(
   database.update(recordings).set(changes).where(eq(recordings.id, recordingId)).run();
 }
 
+/** Its points follow by cascade. */
+export function deleteRecordingRow(database: Database, recordingId: string): void {
+  database.delete(recordings).where(eq(recordings.id, recordingId)).run();
+}
+
+/** For a deletion by the user: a watch recording cannot come back with a later chunk. */
 export function deleteRecordingRecord(database: Database, recording: Recording): void {
   const { id, flightId, device } = recording;
   database.transaction((transaction) => {
-    transaction.delete(recordings).where(eq(recordings.id, id)).run();
+    deleteRecordingRow(transaction, id);
     if (device !== "watch") return;
     transaction.insert(deletedWatchRecordings).values({ id, flightId }).onConflictDoNothing().run();
   });
