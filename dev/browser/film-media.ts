@@ -42,7 +42,7 @@ function summarizeRenderedFilm(): RenderedFilmSummary {
 /** A playable MP4 of the film's full length, with one small frame per second. */
 async function exportDraft({ film, encoder, path, onProgress }: FilmExport): Promise<void> {
   const { lengthSec, posterTimeSec } = film.timeline;
-  const surface = createFrameSurface(DRAFT_SCALE);
+  const surface = createFrameSurface(film, DRAFT_SCALE);
   const { width, height } = surface;
   const session = await encoder.open({
     path,
@@ -52,7 +52,7 @@ async function exportDraft({ film, encoder, path, onProgress }: FilmExport): Pro
     bitRate: FILM_BIT_RATE / 10,
   });
   for (let second = 0; second < lengthSec; second++) {
-    await session.appendFrame(surface.renderFrame(film, second + (posterTimeSec % 1)));
+    await session.appendFrame(surface.renderFrame(second + (posterTimeSec % 1)));
     onProgress?.((second + 1) / lengthSec);
   }
   surface.dispose();

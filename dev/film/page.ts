@@ -35,9 +35,9 @@ globalThis.filmPage = {
   },
 
   async renderStill(timeSec) {
-    stillSurface ??= createFrameSurface(scale);
+    stillSurface ??= createFrameSurface(film, scale);
     const { width, height } = stillSurface;
-    const pixels = new Uint8ClampedArray(stillSurface.renderFrame(film, timeSec));
+    const pixels = new Uint8ClampedArray(stillSurface.renderFrame(timeSec));
     const canvas = new OffscreenCanvas(width, height);
     canvas.getContext("2d")?.putImageData(new ImageData(pixels, width, height), 0, 0);
     return encodeBase64(await canvas.convertToBlob());

@@ -180,8 +180,16 @@ export function listVisibleIndices(mesh: AircraftMesh, view: Vector3): number[] 
       ? part.bands
       : [...part.bands].reverse()) {
       for (const { normal, indices } of band) {
+        // A spread would cost an iterator per quad of every frame.
         if (normal[0] * viewX + normal[1] * viewY + normal[2] * viewZ > 0)
-          visibleIndices.push(...indices);
+          visibleIndices.push(
+            indices[0],
+            indices[1],
+            indices[2],
+            indices[3],
+            indices[4],
+            indices[5],
+          );
       }
     }
     children.filter(isInFront).forEach(appendPart);

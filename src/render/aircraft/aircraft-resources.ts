@@ -1,15 +1,23 @@
-import { Skia, type SkRuntimeEffect, type SkShader, TileMode } from "@shopify/react-native-skia";
+import {
+  FilterMode,
+  MipmapMode,
+  Skia,
+  type SkRuntimeEffect,
+  type SkShader,
+  TileMode,
+} from "@shopify/react-native-skia";
 
 import type { AircraftModelId } from "@/core/aircraft/aircraft-model";
 import { AIRCRAFT_PROPORTIONS } from "@/core/aircraft/aircraft-proportions";
+import { createImageSlot, type ImageSlot } from "@/render/image-slot";
 
 import { type AircraftMesh, buildAircraftMesh } from "./aircraft-mesh";
 import { AIRCRAFT_SHADER } from "./aircraft-shader";
-import { createAircraftTextures } from "./aircraft-textures";
+import { createAircraftTextures, type AircraftTextures } from "./aircraft-textures";
 
 interface ModelResources {
   mesh: AircraftMesh;
-  textures: SkShader[];
+  textures: AircraftTextures;
 }
 
 export interface AircraftResources {
@@ -17,6 +25,8 @@ export interface AircraftResources {
   /** Radial gradients of radius 1 around the origin. */
   glows: Record<"red" | "green" | "white", SkShader>;
   models: Map<AircraftModelId, ModelResources>;
+  liveryImage: ImageSlot;
+  normalMapImage: ImageSlot;
 }
 
 function createGlowShader(red: number, green: number, blue: number): SkShader {
@@ -39,7 +49,13 @@ export function createAircraftResources(): AircraftResources {
     green: createGlowShader(0.1, 1, 0.45),
     white: createGlowShader(0.88, 0.93, 1),
   };
-  return { effect, glows, models: new Map() };
+  return {
+    effect,
+    glows,
+    models: new Map(),
+    liveryImage: createImageSlot(),
+    normalMapImage: createImageSlot(),
+  };
 }
 
 /** Builds the model's mesh and textures on first use. */
@@ -57,8 +73,23 @@ export function getModelResources(
   return model;
 }
 
-export function disposeAircraftResources({ effect, glows, models }: AircraftResources): void {
-  const textures = [...models.values()].flatMap((model) => model.textures);
-  for (const object of [effect, ...Object.values(glows), ...textures]) object.dispose();
-  models.clear();
+/** The caller disposes of the shader. */
+export function createAircraftShader(
+  { effect, liveryImage, normalMapImage }: AircraftResources,
+  { livery, normalMap }: AircraftTextures,
+  uniforms: number[],
+): SkShader {
+  const children = [liveryImage.getImage(livery), normalMapImage.getImage(normalMap)].map((image) =>
+    image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None),
+  );
+  const shader = effect.makeShaderWithChildren(uniforms, children);
+  for (const child of children) child.dispose();
+  return shader;
+}
+
+export function disposeAircraftResources(resources: AircraftResources): void {
+  const { effect, glows, liveryImage, normalMapImage } = resources;
+  for (const object of [effect, ...Object.values(glows), liveryImage, normalMapImage])
+    object.dispose();
+  resources.models.clear();
 }

@@ -6,6 +6,7 @@ uniform shader livery;
 uniform shader normalMap;
 uniform float3 viewDirection;
 uniform float3 keyDirection;
+uniform float3 halfwayDirection;
 uniform float3 keyColor;
 uniform float3 skyColor;
 uniform float3 groundColor;
@@ -28,8 +29,9 @@ half4 main(float2 atlasPoint) {
   // Keeps the accent paint saturated in blue shade and lit at night, as logo lights do.
   light = mix(light, float3(light.g * 0.8 + 0.34), finish.g * 0.8);
 
-  float highlight = saturate(dot(normal, normalize(keyDirection + viewDirection + 0.0001)));
-  float3 sheen = keyColor * diffuse * 0.55 * pow(highlight, 64.0) + skyColor * 0.3 * pow(1.0 - facing, 3.0);
+  float highlight = saturate(dot(normal, halfwayDirection));
+  float grazing = 1.0 - facing;
+  float3 sheen = keyColor * diffuse * 0.55 * pow(highlight, 64.0) + skyColor * 0.3 * (grazing * grazing * grazing);
   float3 color = albedo * light + sheen * (0.3 + 0.7 * albedo) + CABIN * finish.b * finish.b * cabinLight;
 
   float3 excess = max(color - 0.75, 0.0);

@@ -1,15 +1,7 @@
-import {
-  BlendMode,
-  FilterMode,
-  MipmapMode,
-  type SkCanvas,
-  Skia,
-  type SkShader,
-  TileMode,
-  VertexMode,
-} from "@shopify/react-native-skia";
+import { BlendMode, type SkCanvas, Skia, VertexMode } from "@shopify/react-native-skia";
 
 import type { AircraftProportions } from "@/core/aircraft/aircraft-proportions";
+import { storePixels, type StoredPixels } from "@/render/image-slot";
 
 import { drawLivery } from "./aircraft-livery";
 import {
@@ -19,6 +11,12 @@ import {
   CELL_PADDING,
   flattenParts,
 } from "./aircraft-mesh";
+
+export interface AircraftTextures {
+  livery: StoredPixels;
+  /** In model space. */
+  normalMap: StoredPixels;
+}
 
 export const NORMAL_MAP_SCALE = 0.5;
 const BLEED = CELL_PADDING / 2;
@@ -53,33 +51,24 @@ function drawNormalMap(canvas: SkCanvas, mesh: AircraftMesh): void {
   paint.dispose();
 }
 
-/** Uses a raster surface, whose snapshot is valid on every thread and GPU context. */
-function createAtlasShader(scale: number, draw: (canvas: SkCanvas) => void): SkShader {
+function rasterizeAtlas(scale: number, draw: (canvas: SkCanvas) => void): StoredPixels {
   const surface = Skia.Surface.Make(ATLAS_WIDTH * scale, ATLAS_HEIGHT * scale);
   if (!surface) throw new Error(`Could not allocate the aircraft atlas at scale ${scale}.`);
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color("transparent"));
   canvas.scale(scale, scale);
   draw(canvas);
-  const image = surface.makeImageSnapshot();
-  const shader = image.makeShaderOptions(
-    TileMode.Clamp,
-    TileMode.Clamp,
-    FilterMode.Linear,
-    MipmapMode.None,
-  );
-  image.dispose();
+  const pixels = storePixels(surface.makeImageSnapshot());
   surface.dispose();
-  return shader;
+  return pixels;
 }
 
-/** Returns the livery and the model-space normal map, in the order of the aircraft shader's children. */
 export function createAircraftTextures(
   mesh: AircraftMesh,
   proportions: AircraftProportions,
-): SkShader[] {
-  return [
-    createAtlasShader(1, (canvas) => drawLivery(canvas, mesh, proportions)),
-    createAtlasShader(NORMAL_MAP_SCALE, (canvas) => drawNormalMap(canvas, mesh)),
-  ];
+): AircraftTextures {
+  return {
+    livery: rasterizeAtlas(1, (canvas) => drawLivery(canvas, mesh, proportions)),
+    normalMap: rasterizeAtlas(NORMAL_MAP_SCALE, (canvas) => drawNormalMap(canvas, mesh)),
+  };
 }

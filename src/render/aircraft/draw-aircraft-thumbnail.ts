@@ -1,4 +1,4 @@
-import type { SkCanvas } from "@shopify/react-native-skia";
+import { Skia, VertexMode, type SkCanvas } from "@shopify/react-native-skia";
 
 import type { AircraftModelId } from "@/core/aircraft/aircraft-model";
 
@@ -8,7 +8,7 @@ import {
   disposeAircraftResources,
   getModelResources,
 } from "./aircraft-resources";
-import { drawAircraft, getBounds } from "./draw-aircraft";
+import { drawAircraft } from "./draw-aircraft";
 
 const FILL_FRACTION = 0.92;
 const FRONT_QUARTER_VIEW = { forward: [0.8, -0.24, 0.55], up: [0, 0.92, 0.4] } as const;
@@ -28,10 +28,10 @@ export function drawAircraftThumbnail(
     lengthPx: 1,
     ...FRONT_QUARTER_VIEW,
   };
-  const bounds = getBounds(
-    projectPositions(unitPose, getModelResources(resources, modelId).mesh.positions),
-    0,
-  );
+  const { positions } = getModelResources(resources, modelId).mesh;
+  const vertices = Skia.MakeVertices(VertexMode.Triangles, projectPositions(unitPose, positions));
+  const bounds = vertices.bounds();
+  vertices.dispose();
   const lengthPx = FILL_FRACTION * Math.min(width / bounds.width, height / bounds.height);
   const center = {
     x: width / 2 - lengthPx * (bounds.x + bounds.width / 2),

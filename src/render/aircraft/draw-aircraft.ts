@@ -2,18 +2,22 @@ import {
   BlendMode,
   type SkCanvas,
   Skia,
-  type SkPoint,
   type SkRect,
+  type SkVertices,
   VertexMode,
 } from "@shopify/react-native-skia";
 
 import { clamp } from "@/core/films/timeline/easing";
 import { mixVectors } from "@/core/films/timeline/sphere";
-import type { Vector3 } from "@/core/geo/vector";
+import { addVectors, normalizeVector, type Vector3 } from "@/core/geo/vector";
 
 import { listVisibleIndices } from "./aircraft-mesh";
 import { type AircraftPose, projectPositions, toModelDirection } from "./aircraft-pose";
-import { type AircraftResources, getModelResources } from "./aircraft-resources";
+import {
+  type AircraftResources,
+  createAircraftShader,
+  getModelResources,
+} from "./aircraft-resources";
 import { drawNavigationLights } from "./draw-navigation-lights";
 
 export interface AircraftFrame extends AircraftPose {
@@ -56,6 +60,7 @@ const GROUND_COLORS: ColorRamp = [
   [0.11, 0.17, 0.27],
 ];
 
+const VIEW_DIRECTION: Vector3 = [0, 0, 1];
 /** Fixed in view space, so that the visible side is lit at night wherever the camera is. */
 const MOON_DIRECTION: Vector3 = [-0.55, 0.6, 0.58];
 
@@ -68,10 +73,13 @@ function sampleColorRamp([night, twilight, day]: ColorRamp, daylight: number): V
 /** In the declaration order of the aircraft shader's uniforms. */
 function getUniforms(frame: AircraftFrame): number[] {
   const { daylight } = frame;
-  const keyDirection = mixVectors(MOON_DIRECTION, frame.sunDirection, Math.min(0.75, 2 * daylight));
+  const keyDirection = normalizeVector(
+    mixVectors(MOON_DIRECTION, frame.sunDirection, Math.min(0.75, 2 * daylight)),
+  );
   return [
-    ...toModelDirection(frame, [0, 0, 1]),
+    ...toModelDirection(frame, VIEW_DIRECTION),
     ...toModelDirection(frame, keyDirection),
+    ...toModelDirection(frame, addVectors(keyDirection, VIEW_DIRECTION)),
     ...sampleColorRamp(KEY_COLORS, daylight),
     ...sampleColorRamp(SKY_COLORS, daylight),
     ...sampleColorRamp(GROUND_COLORS, daylight),
@@ -79,21 +87,10 @@ function getUniforms(frame: AircraftFrame): number[] {
   ];
 }
 
-export function getBounds(points: SkPoint[], margin: number): SkRect {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { x, y } of points) {
-    if (x < left) left = x;
-    if (x > right) right = x;
-    if (y < top) top = y;
-    if (y > bottom) bottom = y;
-  }
+function getLayerBounds(vertices: SkVertices, margin: number): SkRect {
+  const { x, y, width, height } = vertices.bounds();
   // Native saveLayer reads a plain object's bounds after freeing them, so this is a Skia rect.
-  return Skia.XYWHRect(
-    left - margin,
-    top - margin,
-    right - left + 2 * margin,
-    bottom - top + 2 * margin,
-  );
+  return Skia.XYWHRect(x - margin, y - margin, width + 2 * margin, height + 2 * margin);
 }
 
 export function drawAircraft(
@@ -105,8 +102,7 @@ export function drawAircraft(
   const { mesh, textures } = getModelResources(resources, frame.modelId);
   const pixelSize = 1 / (frame.pixelRatio ?? 1);
   const points = projectPositions(frame, mesh.positions);
-  const bounds = getBounds(points, pixelSize);
-  const indices = listVisibleIndices(mesh, toModelDirection(frame, [0, 0, 1]));
+  const indices = listVisibleIndices(mesh, toModelDirection(frame, VIEW_DIRECTION));
   const vertices = Skia.MakeVertices(
     VertexMode.Triangles,
     points,
@@ -114,7 +110,8 @@ export function drawAircraft(
     undefined,
     indices,
   );
-  const shader = resources.effect.makeShaderWithChildren(getUniforms(frame), textures);
+  const bounds = getLayerBounds(vertices, pixelSize);
+  const shader = createAircraftShader(resources, textures, getUniforms(frame));
   const meshPaint = Skia.Paint();
   meshPaint.setShader(shader);
 

@@ -1,8 +1,9 @@
-import type { SkCanvas, SkSurface } from "@shopify/react-native-skia";
+import type { SkCanvas } from "@shopify/react-native-skia";
 
-import { getFilmScene } from "@/core/films/timeline/film-scene";
+import { getFilmScene, type FilmScene } from "@/core/films/timeline/film-scene";
 import type { FilmTimeline } from "@/core/films/timeline/film-timeline";
 import { drawEarth } from "@/render/globe/draw-earth";
+import type { EarthView } from "@/render/globe/earth-view";
 
 import { drawAirports } from "./draw-airports";
 import { drawCounters } from "./draw-counters";
@@ -14,26 +15,27 @@ import { drawTrails } from "./draw-trail";
 import type { FilmResources } from "./film-resources";
 import { drawPhotoCard, drawPhotoLeader, findVisiblePhoto } from "./photo-cards";
 
-/**
- * Draws the film at `timeSec` in 1080×1920 coordinates. The picture depends on nothing else.
- * `pixelRatio` is the device pixels per film pixel of a scaled canvas, which antialiasing needs.
- * `surface` is the canvas's surface in an export, which lets the Earth be shaded faster.
- */
-export function drawFilmFrame(
+export function getEarthView(
+  { landMasks }: FilmResources,
+  { projection, sunDirection }: FilmScene,
+  pixelRatio: number,
+): EarthView {
+  return { projection, sunDirection, landMasks, pixelRatio };
+}
+
+/** All of a frame but the Earth, in 1080×1920 coordinates. */
+export function drawFilmOverlays(
   canvas: SkCanvas,
   timeline: FilmTimeline,
   resources: FilmResources,
-  timeSec: number,
-  pixelRatio: number = 1,
-  surface?: SkSurface,
+  scene: FilmScene,
+  pixelRatio: number,
 ): void {
-  const scene = getFilmScene(timeline, timeSec);
-  const { projection, sunDirection } = scene;
-  const { earth, landMasks, paints } = resources;
+  const { paints } = resources;
+  const { timeSec } = scene;
   const labels = listVisibleLabels(timeline, resources, scene);
   const photo = findVisiblePhoto(timeline, resources, scene);
 
-  drawEarth(canvas, earth, { projection, sunDirection, landMasks, pixelRatio, surface });
   drawSunScrim(canvas, paints.scrim, scene);
   drawTrails(canvas, timeline, resources, scene);
   drawLabelLeaders(canvas, paints, labels);
@@ -46,4 +48,20 @@ export function drawFilmFrame(
   if (photo) drawPhotoCard(canvas, paints, photo);
   drawCounters(canvas, timeline, resources, scene);
   drawOpening(canvas, timeline, resources, timeSec);
+}
+
+/**
+ * Draws the film at `timeSec` in 1080×1920 coordinates. The picture depends on nothing else.
+ * `pixelRatio` is the device pixels per film pixel of a scaled canvas, which antialiasing needs.
+ */
+export function drawFilmFrame(
+  canvas: SkCanvas,
+  timeline: FilmTimeline,
+  resources: FilmResources,
+  timeSec: number,
+  pixelRatio: number = 1,
+): void {
+  const scene = getFilmScene(timeline, timeSec);
+  drawEarth(canvas, resources.earth, getEarthView(resources, scene, pixelRatio));
+  drawFilmOverlays(canvas, timeline, resources, scene, pixelRatio);
 }

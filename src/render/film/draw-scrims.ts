@@ -35,6 +35,9 @@ const SUN_SCRIM: Scrim = {
   ],
 };
 
+/** The scrim's alpha at the top of the closing figures. It is higher below. */
+export const FIGURES_SCRIM_ALPHA = 0.74;
+
 const FIGURES_SCRIM: Scrim = {
   color: FILM_COLORS.background,
   blendMode: BlendMode.SrcOver,
@@ -42,7 +45,7 @@ const FIGURES_SCRIM: Scrim = {
     [CLOSING_FIGURES_TOP - 190, 0],
     [CLOSING_FIGURES_TOP - 130, 0.08],
     [CLOSING_FIGURES_TOP - 60, 0.4],
-    [CLOSING_FIGURES_TOP + 10, 0.74],
+    [CLOSING_FIGURES_TOP + 10, FIGURES_SCRIM_ALPHA],
     [CLOSING_FIGURES_TOP + 120, 0.82],
     [FILM_HEIGHT_PX, 0.82],
   ],

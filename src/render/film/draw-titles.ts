@@ -45,14 +45,22 @@ export function drawOpening(
   canvas.drawColor(darkness);
 }
 
+function getClosingElapsedSec(timeline: FilmTimeline, timeSec: number): number {
+  return timeSec - timeline.pullBack.startSec - 0.5;
+}
+
+export function getFiguresScrimOpacity(timeline: FilmTimeline, timeSec: number): number {
+  return smoothstep(-0.2, 0.5, getClosingElapsedSec(timeline, timeSec));
+}
+
 export function drawClosing(
   canvas: SkCanvas,
   timeline: FilmTimeline,
   resources: FilmResources,
   timeSec: number,
 ): void {
-  const elapsedSec = timeSec - timeline.pullBack.startSec - 0.5;
+  const elapsedSec = getClosingElapsedSec(timeline, timeSec);
   const { scrim, sprite } = resources.paints;
-  drawFiguresScrim(canvas, scrim, smoothstep(-0.2, 0.5, elapsedSec));
+  drawFiguresScrim(canvas, scrim, getFiguresScrimOpacity(timeline, timeSec));
   drawParts(canvas, sprite, resources.closingCard, { elapsedSec, staggerSec: 0.05, opacity: 1 });
 }

@@ -28,7 +28,7 @@ async function encodeFrames(
   const frameCount = film.timeline.lengthSec * FILM_FRAME_RATE;
   for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
     throwIfAborted(signal);
-    const pixels = surface.renderFrame(film, frameIndex / FILM_FRAME_RATE);
+    const pixels = surface.renderFrame(frameIndex / FILM_FRAME_RATE);
     await Promise.all([session.appendFrame(pixels), yieldToEventLoop()]);
     onProgress?.((frameIndex + 1) / frameCount);
   }
@@ -37,9 +37,9 @@ async function encodeFrames(
 
 /** Renders and encodes every frame. After an abort or an error it leaves no file, and rejects. */
 export async function exportFilm(filmExport: FilmExport): Promise<void> {
-  const { encoder, path, signal, scale } = filmExport;
+  const { film, encoder, path, signal, scale } = filmExport;
   throwIfAborted(signal);
-  const surface = createFrameSurface(scale);
+  const surface = createFrameSurface(film, scale);
   let session: VideoEncoderSession | null = null;
   try {
     const { width, height } = surface;

@@ -1,4 +1,4 @@
-import { Skia, type SkPaint } from "@shopify/react-native-skia";
+import { Skia, StrokeCap, type SkPaint } from "@shopify/react-native-skia";
 
 import { FILM_COLORS } from "./film-colors";
 import { createPaint, type PaintOptions } from "./paints";
@@ -11,7 +11,8 @@ const PLAIN_PAINTS = {
   mutedText: { color: FILM_COLORS.muted },
   barFlown: { color: FILM_COLORS.accent, strokeWidth: 5 },
   barRemaining: { color: FILM_COLORS.text, strokeWidth: 3 },
-  leader: { color: FILM_COLORS.text, strokeWidth: 2.5 },
+  // With round caps Skia would rasterise the line's whole bounding box into a multisampled mask.
+  leader: { color: FILM_COLORS.text, strokeWidth: 2.5, strokeCap: StrokeCap.Butt },
   dotOutline: { color: FILM_COLORS.background },
   dotsAhead: { color: FILM_COLORS.text, strokeWidth: 6 },
   airportRing: { color: FILM_COLORS.accent },

@@ -9,6 +9,7 @@ import {
 import { createLandMasks, disposeLandMasks, type LandMask } from "@/render/globe/land-mask";
 import { loadEarth, type Earth, type EarthQuality } from "@/render/globe/load-earth";
 import type { RouteLine } from "@/render/globe/route-line";
+import { createImageSlot, type ImageSlot } from "@/render/image-slot";
 
 import { createAircraftIcon } from "./aircraft-icon";
 import { createCounterResources, type CounterResources } from "./counter-resources";
@@ -16,6 +17,7 @@ import { loadFilmFonts } from "./film-fonts";
 import { createFilmPaints, type FilmPaints } from "./film-paints";
 import { getFilmText } from "./film-text";
 import { createLabelSprite } from "./label-sprites";
+import type { PhotoCard } from "./photo-cards";
 import type { Sprite } from "./sprite";
 import { createClosingCard, createOpeningTitle, type TitlePart } from "./title-sprites";
 
@@ -33,13 +35,13 @@ export interface FilmResources {
   /** In the order of the timeline's labels. */
   labelSprites: Sprite[];
   /** By photo id. */
-  photoCards: Map<string, Sprite>;
+  photoCards: Map<string, PhotoCard>;
+  photoImage: ImageSlot;
 }
 
-/** Takes ownership of `photoCards`. */
 export async function createFilmResources(
   timeline: FilmTimeline,
-  photoCards: Map<string, Sprite>,
+  photoCards: Map<string, PhotoCard>,
   earthQuality: EarthQuality,
 ): Promise<FilmResources> {
   const [earth, fonts] = await Promise.all([loadEarth(earthQuality), loadFilmFonts()]);
@@ -66,6 +68,7 @@ export async function createFilmResources(
     })),
     labelSprites: timeline.labels.map((label) => createLabelSprite(fonts, label)),
     photoCards,
+    photoImage: createImageSlot(),
   };
 }
 
@@ -74,13 +77,13 @@ export function disposeFilmResources(resources: FilmResources): void {
   const sprites = [
     resources.aircraftShadow,
     ...resources.labelSprites,
-    ...resources.photoCards.values(),
     ...Object.values(counters.sprites),
     ...[...resources.openingTitle, ...resources.closingCard].map((part) => part.sprite),
   ];
   for (const sprite of sprites) sprite.image.dispose();
   for (const object of [...Object.values(resources.paints), ...Object.values(counters.fonts)])
     object.dispose();
+  resources.photoImage.dispose();
   disposeLandMasks(resources.landMasks);
   disposeAircraftResources(resources.aircraft);
 }

@@ -4,8 +4,7 @@ import type { FilmTimeline } from "@/core/films/timeline/film-timeline";
 import type { EarthQuality } from "@/render/globe/load-earth";
 
 import { createFilmResources, disposeFilmResources, type FilmResources } from "./film-resources";
-import { createPhotoCard } from "./photo-cards";
-import type { Sprite } from "./sprite";
+import { createPhotoCard, type PhotoCard } from "./photo-cards";
 
 export interface LoadedFilm {
   timeline: FilmTimeline;
@@ -24,7 +23,7 @@ export async function loadFilm(
   readPhoto: PhotoReader,
   earthQuality: EarthQuality = "full",
 ): Promise<LoadedFilm> {
-  const photoCards = new Map<string, Sprite>();
+  const photoCards = new Map<string, PhotoCard>();
   const skippedPhotoIds: string[] = [];
 
   async function buildReadableTimeline(): Promise<FilmTimeline> {

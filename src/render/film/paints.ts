@@ -11,16 +11,23 @@ export interface PaintOptions {
   color: string;
   /** Strokes instead of filling. */
   strokeWidth?: number;
+  /** Round by default. */
+  strokeCap?: StrokeCap;
   blurSigma?: number;
 }
 
-export function createPaint({ color, strokeWidth, blurSigma }: PaintOptions): SkPaint {
+export function createPaint({
+  color,
+  strokeWidth,
+  strokeCap = StrokeCap.Round,
+  blurSigma,
+}: PaintOptions): SkPaint {
   const paint = Skia.Paint();
   paint.setColor(Skia.Color(color));
   if (strokeWidth) {
     paint.setStyle(PaintStyle.Stroke);
     paint.setStrokeWidth(strokeWidth);
-    paint.setStrokeCap(StrokeCap.Round);
+    paint.setStrokeCap(strokeCap);
     paint.setStrokeJoin(StrokeJoin.Round);
   }
   if (blurSigma) {

@@ -10,10 +10,13 @@ import {
 
 import { clamp, easeOut, getSpanOpacity, smoothstep } from "@/core/films/timeline/easing";
 import { FILM_HEIGHT_PX, FILM_WIDTH_PX } from "@/core/films/timeline/film-input";
+import type { Box } from "@/core/films/timeline/film-layout";
 import type { FilmScene } from "@/core/films/timeline/film-scene";
 import type { FilmTimeline } from "@/core/films/timeline/film-timeline";
 import { PHOTO_CARD_SIZE } from "@/core/films/timeline/photo-slots";
 import { projectPosition } from "@/core/geo/camera";
+import { RADIANS_PER_DEGREE } from "@/core/geo/great-circle";
+import { storePixels, type StoredPixels } from "@/render/image-slot";
 
 import { drawLeader, type VisibleLabel } from "./draw-labels";
 import { FILM_COLORS } from "./film-colors";
@@ -29,6 +32,10 @@ export interface VisiblePhoto extends Pick<
   scale: number;
   rotationDeg: number;
   leaderOpacity: number;
+}
+
+export interface PhotoCard extends Omit<Sprite, "image"> {
+  pixels: StoredPixels;
 }
 
 const BORDER_PX = 12;
@@ -71,14 +78,16 @@ function drawCard(photo: SkImage): Sprite {
 }
 
 /** The photo, downscaled into a framed card, or null if `bytes` do not decode. */
-export function createPhotoCard(bytes: Uint8Array): Sprite | null {
+export function createPhotoCard(bytes: Uint8Array): PhotoCard | null {
   const data = Skia.Data.fromBytes(bytes);
   const encoded = Skia.Image.MakeImageFromEncoded(data);
   // Skia reads only the header at first. Decoding now reveals a file that is damaged after it.
   const photo = encoded?.makeNonTextureImage();
   const card = photo ? drawCard(photo) : null;
   for (const object of [photo, encoded, data]) object?.dispose();
-  return card;
+  if (!card) return null;
+  const { image, ...size } = card;
+  return { ...size, pixels: storePixels(image) };
 }
 
 export function findVisiblePhoto(
@@ -91,8 +100,9 @@ export function findVisiblePhoto(
     (slot) => timeSec > slot.startSec && timeSec < slot.endSec,
   );
   const slot = timeline.photos.at(index);
-  const sprite = slot && resources.photoCards.get(slot.photoId);
-  if (index < 0 || !slot || !sprite) return null;
+  const card = slot && resources.photoCards.get(slot.photoId);
+  if (index < 0 || !slot || !card) return null;
+  const sprite = { ...card, image: resources.photoImage.getImage(card.pixels) };
 
   const { left, top, right, bottom } = slot.box;
   const side = left + right > FILM_WIDTH_PX ? 1 : -1;
@@ -130,6 +140,21 @@ export function drawPhotoLeader(canvas: SkCanvas, paints: FilmPaints, photo: Vis
     height: photo.sprite.height * inset,
   };
   drawLeader(canvas, paints, { ...photo, sprite, opacity: photo.leaderOpacity });
+}
+
+/** A box that the card hides completely, or null while the card is translucent. */
+export function getOpaqueBox(photo: VisiblePhoto): Box | null {
+  const { sprite, center, scale, rotationDeg, opacity } = photo;
+  if (opacity < 1) return null;
+  const tilt = Math.abs(Math.sin(rotationDeg * RADIANS_PER_DEGREE));
+  const halfWidth = ((sprite.width - tilt * sprite.height - CORNER_RADIUS_PX) * scale) / 2;
+  const halfHeight = ((sprite.height - tilt * sprite.width - CORNER_RADIUS_PX) * scale) / 2;
+  return {
+    left: center.x - halfWidth,
+    top: center.y - halfHeight,
+    right: center.x + halfWidth,
+    bottom: center.y + halfHeight,
+  };
 }
 
 export function drawPhotoCard(canvas: SkCanvas, paints: FilmPaints, photo: VisiblePhoto): void {

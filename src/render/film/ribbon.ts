@@ -64,7 +64,8 @@ export function addRibbon(mesh: RibbonMesh, points: readonly RibbonPoint[]): voi
   points.forEach(({ x, y, halfWidth, opacity }, index) => {
     const previous = points[index - 1] ?? points[index];
     const next = points[index + 1] ?? points[index];
-    const [alongX, alongY] = [next.x - previous.x, next.y - previous.y];
+    const alongX = next.x - previous.x;
+    const alongY = next.y - previous.y;
     const scale = halfWidth / (Math.sqrt(alongX * alongX + alongY * alongY) || 1);
     const vertexIndex = mesh.positions.length;
     const coordinateX = opacity + (index % 2) * COORDINATE_JITTER;

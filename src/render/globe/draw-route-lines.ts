@@ -62,9 +62,11 @@ export function getVisibleRuns(
   const { positions } = line;
   const runs: SkPoint[][] = [];
   let run: SkPoint[] | null = null;
+  let isStartHidden = false;
   for (let index = 1; index < line.isBridged.length; index++) {
     if (line.isBridged[index] !== isBridged) {
       run = null;
+      isStartHidden = false;
       continue;
     }
     const offset = index * 3;
@@ -74,6 +76,8 @@ export function getVisibleRuns(
       run.push(endPoint);
       continue;
     }
+    if (isStartHidden && !endPoint) continue;
+    isStartHidden = !endPoint;
     const start: Vector3 = [positions[offset - 3], positions[offset - 2], positions[offset - 1]];
     if (!run) {
       const startPoint = projectVisiblePosition(projection, start);

@@ -1,6 +1,18 @@
 // Lengths are in Earth radii and colours are gamma-encoded. Everything is `float`, because `half`
 // has 16 bits on phones. The order of the uniforms is the order in earth-uniforms.ts.
 
+/** The terms that a ground shader is compiled with. A view needs only those that it shows. */
+export interface GroundFeatures {
+  hasDay: boolean;
+  hasNight: boolean;
+  hasMask: boolean;
+  hasRoute: boolean;
+}
+
+/** Sines of the sun's elevation. The day terms are zero below the first, the night terms above the second. */
+export const FULL_NIGHT_SUN_SINE = -0.12;
+export const FULL_DAY_SUN_SINE = 0.2;
+
 const SHARED_SOURCE = `
 uniform float3 eye;
 uniform float3 rayOrigin;
@@ -48,9 +60,8 @@ half4 main(float2 point) {
 }
 `;
 
-export const GROUND_SOURCE = `${SHARED_SOURCE}
+const GROUND_SOURCE = `${SHARED_SOURCE}
 uniform float longitudeOffset;
-uniform float hasNight;
 uniform float maskStrength;
 uniform float2 maskCenter;
 uniform float2 maskScale;
@@ -66,6 +77,8 @@ uniform shader maskImage;
 uniform shader routeImage;
 
 const float PI = 3.14159265;
+const float FULL_NIGHT_SUN_SINE = ${FULL_NIGHT_SUN_SINE};
+const float FULL_DAY_SUN_SINE = ${FULL_DAY_SUN_SINE};
 const float DETAIL_TILES_PER_TURN = 48.0;
 const float DETAIL_MEAN_LIGHT = 0.08;
 // terrainImage is 0.5 on the coast and changes by 0.1 per texel up to COAST_BAND. Beyond that it
@@ -86,9 +99,9 @@ float2 getAngles(float3 normal) {
 float getLandCoverage(float2 angles, float coast, float roughness, float footprint) {
   float blur = min(0.07 * footprint / TERRAIN_TEXEL_SIZE, COAST_BAND);
   float land = saturate(0.5 + 0.5 * (coast + roughness * 0.05) / blur);
-  float2 maskPoint = (angles - maskCenter) * maskScale;
-  float weight = maskStrength * saturate((0.5 - max(abs(maskPoint.x), abs(maskPoint.y))) * 10.0);
-  if (weight > 0.0 && abs(coast) < COAST_BAND - 0.004) {
+  if (HAS_MASK && abs(coast) < (COAST_BAND - 0.004) * sign(maskStrength)) {
+    float2 maskPoint = (angles - maskCenter) * maskScale;
+    float weight = maskStrength * saturate((0.5 - max(abs(maskPoint.x), abs(maskPoint.y))) * 10.0);
     float edge = maskImage.eval(maskPoint + 0.5).r - 0.5 + roughness * 0.5;
     float maskBlur = min(0.7 * footprint / maskTexelSize, 0.3);
     land = mix(land, saturate(0.5 + 0.5 * edge / maskBlur), weight);
@@ -169,16 +182,18 @@ half4 main(float2 point) {
   cloud *= saturate((0.98 - abs(normal.z)) * 30.0);
   albedo = mix(albedo, float3(0.95, 0.96, 0.98) * (1.0 + detail.x * 0.12), cloud);
 
-  float daylight = smoothstep(-0.12, 0.2, sunSine);
-  float3 sunColor = mix(float3(1.3, 0.84, 0.52), float3(1.02, 1.0, 0.98), smoothstep(-0.02, 0.3, sunSine));
-  float3 color = albedo * sunColor * (daylight * (0.84 + 0.22 * sunSine));
-  color += getGlint(sunAlignment, sunSine, viewCosine, detail.y) * ((1.0 - land) * (1.0 - cloud));
-
-  if (hasNight > 0.0) {
+  float daylight = !HAS_NIGHT ? 1.0 : !HAS_DAY ? 0.0 : smoothstep(FULL_NIGHT_SUN_SINE, FULL_DAY_SUN_SINE, sunSine);
+  float3 color = float3(0.0);
+  if (HAS_DAY) {
+    float3 sunColor = mix(float3(1.3, 0.84, 0.52), float3(1.02, 1.0, 0.98), smoothstep(-0.02, 0.3, sunSine));
+    color = albedo * sunColor * (daylight * (0.84 + 0.22 * sunSine))
+      + getGlint(sunAlignment, sunSine, viewCosine, detail.y) * ((1.0 - land) * (1.0 - cloud));
+  }
+  if (HAS_NIGHT) {
     float luminance = dot(albedo, float3(0.35, 0.55, 0.1));
     float3 moonlit = mix(albedo, float3(luminance), 0.6) * float3(0.19, 0.27, 0.39)
       + mix(float3(0.004, 0.026, 0.07), float3(0.028, 0.04, 0.085), land);
-    float darkness = 1.0 - smoothstep(-0.07, 0.1, sunSine);
+    float darkness = HAS_DAY ? 1.0 - smoothstep(-0.07, 0.1, sunSine) : 1.0;
     // At dusk the blue sky lights the ground, and the sea mirrors it.
     color += moonlit * ((1.0 - daylight) * (1.0 + daylight * 1.6));
     color += getCityLight(max(overlay, 0.0), detail.z, land, footprint) * darkness;
@@ -188,7 +203,7 @@ half4 main(float2 point) {
   float haze = grazing * grazing * grazing * 0.45 + 0.0165 / (viewCosine + 0.03);
   color = color * (1.0 - haze) + getAirLight(haze, sunSine, sunAlignment);
 
-  if (routeOpacity > 0.0) {
+  if (HAS_ROUTE && routeOpacity > 0.0) {
     float4 route = routeImage.eval(uv) * (routeOpacity * saturate(viewCosine * 5.0));
     color = color * (1.0 - route.a) + route.rgb;
   }
@@ -197,3 +212,12 @@ half4 main(float2 point) {
   return half4(saturate(color + getDither(point)), 1.0) * coverage;
 }
 `;
+
+export function getGroundSource({ hasDay, hasNight, hasMask, hasRoute }: GroundFeatures): string {
+  return `
+const bool HAS_DAY = ${hasDay};
+const bool HAS_NIGHT = ${hasNight};
+const bool HAS_MASK = ${hasMask};
+const bool HAS_ROUTE = ${hasRoute};
+${GROUND_SOURCE}`;
+}

@@ -1,17 +1,8 @@
 import type { Projection } from "@/core/geo/camera";
 import { RADIANS_PER_DEGREE } from "@/core/geo/great-circle";
-import {
-  addVectors,
-  getDotProduct,
-  getVectorLength,
-  scaleVector,
-  type Vector3,
-} from "@/core/geo/vector";
+import { addVectors, scaleVector, type Vector3 } from "@/core/geo/vector";
 
 import type { ActiveLandMask } from "./land-mask";
-
-/** Above this sine of the sun's elevation the ground shader's night terms are zero. */
-const FULL_DAY_SUN_SINE = 0.2;
 
 function getCameraLongitude(projection: Projection): number {
   "worklet";
@@ -43,16 +34,6 @@ export function getViewUniforms(
   return uniforms;
 }
 
-/** Whether any ground above the camera's horizon is short of full daylight. */
-function hasNightInView(projection: Projection, sunDirection: Vector3): boolean {
-  "worklet";
-  const distance = getVectorLength(projection.position);
-  const sunAngle = Math.acos(
-    Math.min(1, getDotProduct(projection.position, sunDirection) / distance),
-  );
-  return sunAngle + Math.acos(1 / distance) > Math.acos(FULL_DAY_SUN_SINE);
-}
-
 function getMaskUniforms(activeMask: ActiveLandMask | null, cameraLongitude: number): number[] {
   "worklet";
   if (!activeMask) return [0, 0, 0, 0, 0, 1];
@@ -71,16 +52,10 @@ function getMaskUniforms(activeMask: ActiveLandMask | null, cameraLongitude: num
 /** The uniforms that follow the view's in the ground shader. */
 export function getGroundUniforms(
   projection: Projection,
-  sunDirection: Vector3,
   activeMask: ActiveLandMask | null,
   routeOpacity: number,
 ): number[] {
   "worklet";
   const longitude = getCameraLongitude(projection);
-  return [
-    0.5 + longitude / (2 * Math.PI),
-    hasNightInView(projection, sunDirection) ? 1 : 0,
-    ...getMaskUniforms(activeMask, longitude),
-    routeOpacity,
-  ];
+  return [0.5 + longitude / (2 * Math.PI), ...getMaskUniforms(activeMask, longitude), routeOpacity];
 }

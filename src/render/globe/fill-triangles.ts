@@ -7,19 +7,22 @@ import {
   type VertexMode,
 } from "@shopify/react-native-skia";
 
-/** Disposes of `shader`. */
+/** `shader` is evaluated at `shaderPoints`, one per point of `points`. */
 export function fillTriangles(
   canvas: SkCanvas,
   mode: VertexMode,
   points: SkPoint[],
   shader: SkShader,
   blendMode: BlendMode,
+  shaderPoints: SkPoint[] = points,
 ): void {
   "worklet";
-  const vertices = Skia.MakeVertices(mode, points, points);
+  if (points.length === 0) return;
+  const vertices = Skia.MakeVertices(mode, points, shaderPoints);
   const paint = Skia.Paint();
   paint.setShader(shader);
   paint.setBlendMode(blendMode);
   canvas.drawVertices(vertices, BlendMode.Src, paint);
-  for (const object of [paint, vertices, shader]) object.dispose();
+  paint.dispose();
+  vertices.dispose();
 }

@@ -15,25 +15,27 @@ import standardLightsAsset from "@assets/imagery/lights-clouds-4096.jpg";
 import fullLightsAsset from "@assets/imagery/lights-clouds.jpg";
 import terrainAsset from "@assets/imagery/terrain.png";
 
-import { GROUND_SOURCE, SKY_SOURCE } from "./earth-shaders";
+import { getGroundSource, SKY_SOURCE } from "./earth-shaders";
 import { createImageShader, MAP_SAMPLING } from "./image-shader";
-import { createStars } from "./stars";
+import { createStars, type StarPatch } from "./stars";
 import { supportsTextureWidth } from "./texture-probe";
 
 /** "standard" imagery is 4096 px wide, which every GPU accepts. */
 export type EarthQuality = "standard" | "full";
 
+export type ImageShaders = Record<"day" | "lights" | "terrain" | "detail", SkShader>;
+
 /** Holds no GPU object, so any thread can draw it; each thread uploads the images once. */
 export interface Earth {
+  /** Has every term, so that a screen never waits for another to compile. */
   groundEffect: SkRuntimeEffect;
   skyEffect: SkRuntimeEffect;
-  /** Day, lights with clouds, terrain and detail, in the order of the ground shader's children. */
-  farImageShaders: SkShader[];
-  /** The same for views that magnify the imagery, which read one mipmap level of the lights, not two. */
-  nearImageShaders: SkShader[];
+  imageShaders: ImageShaders;
+  /** These read the nearest mipmap level, where those of `imageShaders` blend two. */
+  singleLevelShaders: Pick<ImageShaders, "lights" | "detail">;
   /** Stands in for an absent child of the ground shader. */
   emptyShader: SkShader;
-  stars: number[];
+  stars: StarPatch[];
   textureByteCount: number;
 }
 
@@ -50,7 +52,7 @@ async function loadImage(asset: number): Promise<SkImage> {
   return image;
 }
 
-function compileEffect(source: string): SkRuntimeEffect {
+export function compileEffect(source: string): SkRuntimeEffect {
   const effect = Skia.RuntimeEffect.Make(source);
   if (!effect) throw new Error("Could not compile an Earth shader.");
   return effect;
@@ -74,28 +76,21 @@ async function createEarth(quality: EarthQuality): Promise<Earth> {
     loadImage(terrainAsset),
     loadImage(detailAsset),
   ]);
-  const dayShader = createImageShader(day);
-  const terrainShader = createImageShader(terrain);
-  const detailShader = createImageShader(detail, {
-    ...MAP_SAMPLING,
-    mipmap: MipmapMode.Linear,
-    tileY: TileMode.Repeat,
+  const createMipmappedShaders = (mipmap: MipmapMode): Earth["singleLevelShaders"] => ({
+    lights: createImageShader(lights, { ...LIGHTS_SAMPLING, mipmap }),
+    detail: createImageShader(detail, { ...MAP_SAMPLING, tileY: TileMode.Repeat, mipmap }),
   });
   return {
-    groundEffect: compileEffect(GROUND_SOURCE),
+    groundEffect: compileEffect(
+      getGroundSource({ hasDay: true, hasNight: true, hasMask: true, hasRoute: true }),
+    ),
     skyEffect: compileEffect(SKY_SOURCE),
-    farImageShaders: [
-      dayShader,
-      createImageShader(lights, { ...LIGHTS_SAMPLING, mipmap: MipmapMode.Linear }),
-      terrainShader,
-      detailShader,
-    ],
-    nearImageShaders: [
-      dayShader,
-      createImageShader(lights, { ...LIGHTS_SAMPLING, mipmap: MipmapMode.Nearest }),
-      terrainShader,
-      detailShader,
-    ],
+    imageShaders: {
+      day: createImageShader(day),
+      terrain: createImageShader(terrain),
+      ...createMipmappedShaders(MipmapMode.Linear),
+    },
+    singleLevelShaders: createMipmappedShaders(MipmapMode.Nearest),
     emptyShader: Skia.Shader.MakeColor(Skia.Color("transparent")),
     stars: createStars(),
     textureByteCount:

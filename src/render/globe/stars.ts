@@ -8,9 +8,16 @@ import {
 } from "@shopify/react-native-skia";
 
 import type { Projection } from "@/core/geo/camera";
-import { getDotProduct, type Vector3 } from "@/core/geo/vector";
+import {
+  getDotProduct,
+  getVectorLength,
+  normalizeVector,
+  scaleVector,
+  type Vector3,
+} from "@/core/geo/vector";
 
 const STAR_COUNT = 3000;
+const PATCH_GRID_SIZE = 10;
 /** Diameters are fractions of the viewport's width. */
 const STAR_CLASSES = [
   { color: "rgba(176, 196, 255, 0.42)", diameter: 0.0019 },
@@ -21,53 +28,74 @@ const SUN_GLOW_ANGLE = 0.2;
 const SUN_COLORS = ["#FFFFFF", "#FFF8E8", "#FFDCA0A0", "#FFB86E38", "#FFA0600F", "#FFA06000"];
 const SUN_COLOR_STOPS = [0, 0.05, 0.1, 0.26, 0.58, 1];
 
-/** Evenly scattered unit vectors as x, y, z triples. They are decoration, not a star catalogue. */
-export function createStars(): number[] {
+/** The stars nearest to `center`, so that a frame can skip all of them at once. */
+export interface StarPatch {
+  center: Vector3;
+  /** The angle from `center` to the farthest star, in radians. */
+  radius: number;
+  stars: { direction: Vector3; classIndex: number }[];
+}
+
+/** Evenly scattered stars. They are decoration, not a star catalogue. */
+export function createStars(): StarPatch[] {
   let state = 1;
   function getRandom(): number {
     state = (state * 48_271) % 2_147_483_647;
     return state / 2_147_483_647;
   }
-  const stars: number[] = [];
-  for (let index = 0; index < STAR_COUNT; index++) {
-    const z = getRandom() * 2 - 1;
-    const angle = getRandom() * 2 * Math.PI;
+  function toDirection(height: number, turn: number): Vector3 {
+    const z = height * 2 - 1;
     const radius = Math.sqrt(1 - z * z);
-    stars.push(radius * Math.cos(angle), radius * Math.sin(angle), z);
+    return [radius * Math.cos(turn * 2 * Math.PI), radius * Math.sin(turn * 2 * Math.PI), z];
   }
-  return stars;
+
+  const patches = Array.from({ length: PATCH_GRID_SIZE ** 2 }, (_, index): StarPatch => {
+    const [row, column] = [Math.floor(index / PATCH_GRID_SIZE), index % PATCH_GRID_SIZE];
+    const center = toDirection((row + 0.5) / PATCH_GRID_SIZE, (column + 0.5) / PATCH_GRID_SIZE);
+    return { center, radius: 0, stars: [] };
+  });
+  for (let index = 0; index < STAR_COUNT; index++) {
+    const [height, turn] = [getRandom(), getRandom()];
+    const row = Math.floor(height * PATCH_GRID_SIZE);
+    const patch = patches[row * PATCH_GRID_SIZE + Math.floor(turn * PATCH_GRID_SIZE)];
+    const direction = toDirection(height, turn);
+    const rank = index % 20;
+    patch.stars.push({ direction, classIndex: rank === 0 ? 2 : rank < 6 ? 1 : 0 });
+    patch.radius = Math.max(patch.radius, Math.acos(getDotProduct(direction, patch.center)));
+  }
+  return patches;
 }
 
 /** The stars in the viewport that the Earth does not cover, by class. */
-function projectStars(stars: readonly number[], projection: Projection): SkPoint[][] {
+function projectStars(patches: readonly StarPatch[], projection: Projection): SkPoint[][] {
   "worklet";
-  // Scalar arithmetic, because this runs for every star of every frame.
-  const { width, height, centerX, centerY, focalLength, position, right, up } = projection;
-  const [forwardX, forwardY, forwardZ] = projection.forward;
+  const { width, height, centerX, centerY, focalLength, position, forward, right, up } = projection;
   const cornerDistance = Math.hypot(width / 2, Math.max(centerY, height - centerY));
-  const minDepth = focalLength / Math.hypot(focalLength, cornerDistance);
-  const limbRange = Math.sqrt(getDotProduct(position, position) - 1);
+  const cornerAngle = Math.atan(cornerDistance / focalLength);
+  const minDepth = Math.cos(cornerAngle);
+  const nadir = normalizeVector(scaleVector(position, -1));
+  const limbAngle = Math.asin(1 / getVectorLength(position));
+  const limbCosine = Math.cos(limbAngle);
 
   const pointsByClass: SkPoint[][] = [[], [], []];
-  for (let offset = 0; offset < stars.length; offset += 3) {
-    const x = stars[offset];
-    const y = stars[offset + 1];
-    const z = stars[offset + 2];
-    const depth = x * forwardX + y * forwardY + z * forwardZ;
-    if (depth < minDepth || x * position[0] + y * position[1] + z * position[2] < -limbRange)
-      continue;
-    const screenX = centerX + ((x * right[0] + y * right[1] + z * right[2]) * focalLength) / depth;
-    if (screenX < 0 || screenX > width) continue;
-    const screenY = centerY - ((x * up[0] + y * up[1] + z * up[2]) * focalLength) / depth;
-    const rank = (offset / 3) % 20;
-    pointsByClass[rank === 0 ? 2 : rank < 6 ? 1 : 0].push({ x: screenX, y: screenY });
+  for (const { center, radius, stars } of patches) {
+    if (getDotProduct(center, forward) < Math.cos(cornerAngle + radius)) continue;
+    if (radius < limbAngle && getDotProduct(center, nadir) > Math.cos(limbAngle - radius)) continue;
+    for (const { direction, classIndex } of stars) {
+      const depth = getDotProduct(direction, forward);
+      if (depth < minDepth || getDotProduct(direction, nadir) > limbCosine) continue;
+      const x = centerX + (getDotProduct(direction, right) * focalLength) / depth;
+      if (x < 0 || x > width) continue;
+      const y = centerY - (getDotProduct(direction, up) * focalLength) / depth;
+      pointsByClass[classIndex].push({ x, y });
+    }
   }
   return pointsByClass;
 }
 
 export function drawStars(
   canvas: SkCanvas,
-  stars: readonly number[],
+  stars: readonly StarPatch[],
   projection: Projection,
 ): void {
   "worklet";

@@ -25,6 +25,10 @@ export function translateBox(box: Box, x: number, y: number): Box {
   return { left: box.left + x, top: box.top + y, right: box.right + x, bottom: box.bottom + y };
 }
 
+export function scaleBox({ left, top, right, bottom }: Box, scale: number): Box {
+  return { left: left * scale, top: top * scale, right: right * scale, bottom: bottom * scale };
+}
+
 export function doBoxesOverlap(a: Box, b: Box, marginPx: number = 0): boolean {
   return (
     a.left < b.right + marginPx &&
