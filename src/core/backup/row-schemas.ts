@@ -56,7 +56,7 @@ const COLUMN_RULES: ColumnRules = {
     endedAt: instant,
     pointCount: amount,
     lengthKm: amount,
-    // Read only while a recording runs, and a restored one never does.
+    // A restored recording never runs. `findRecordedLanding` reads these and tolerates any JSON.
     lastFix: z.json(),
     filterState: z.json(),
     landingState: z.json(),

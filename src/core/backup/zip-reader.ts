@@ -1,11 +1,11 @@
 // fflate's streaming Unzip ends an entry at the first bytes that look like a zip signature, which
 // a film can contain, and it checks neither sizes nor checksums. This reads the central directory.
+import { buf as computeCrc32 } from "crc-32";
 import { Inflate, strFromU8 } from "fflate";
 
 import type { FileReader } from "@/services/file-store";
 
 import { createInvalidArchiveError } from "./archive-format";
-import { updateCrc32 } from "./crc32";
 
 export interface ZipEntry {
   name: string;
@@ -101,7 +101,7 @@ export function* readZipEntry(reader: FileReader, entry: ZipEntry): Generator<Ui
     if (size > entry.size) {
       throw createInvalidArchiveError(`entry=${entry.name} expands past size=${entry.size}`);
     }
-    crc = updateCrc32(crc, chunk);
+    crc = computeCrc32(chunk, crc);
     yield chunk;
   }
   if (size !== entry.size || crc !== entry.crc) {

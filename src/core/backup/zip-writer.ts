@@ -1,3 +1,4 @@
+import { buf as computeCrc32 } from "crc-32";
 import { Zip, type ZipInputFile } from "fflate";
 
 import { AppError } from "@/core/app-error";
@@ -5,7 +6,6 @@ import { encodeJson } from "@/db/queries/json-rows";
 import type { FileReader, FileWriter } from "@/services/file-store";
 
 import type { AdvanceProgress } from "./archive-progress";
-import { updateCrc32 } from "./crc32";
 import { COPY_CHUNK_BYTES } from "./zip-reader";
 
 export interface ZipWriter {
@@ -58,7 +58,7 @@ export function createZipWriter(writer: FileWriter): ZipWriter {
     zip.add(entry);
     return (chunk, isFinal) => {
       entry.size += chunk.length;
-      entry.crc = updateCrc32(entry.crc, chunk);
+      entry.crc = computeCrc32(chunk, entry.crc);
       entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, isFinal);
       writePendingChunks();
     };
