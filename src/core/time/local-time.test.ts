@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { DateTime } from "luxon";
 import { expect, test } from "vitest";
 
-import { resolveLocalTime, toLocalTime } from "./local-time";
+import { isCalendarDate, resolveLocalTime, toLocalTime } from "./local-time";
 
 const timeZones = fc.constantFrom(
   "UTC",
@@ -16,6 +16,18 @@ const timeZones = fc.constantFrom(
   "Pacific/Pago_Pago",
 );
 const instants = fc.integer({ min: Date.UTC(1950, 0), max: Date.UTC(2045, 0) });
+
+test.each([
+  ["2024-02-29", true],
+  ["2025-12-31", true],
+  ["2025-02-29", false],
+  ["2025-03-00", false],
+  ["2025-00-15", false],
+  ["2025-13-01", false],
+  ["2025-3-1", false],
+])("isCalendarDate of %s is %s", (date, expected) => {
+  expect(isCalendarDate(date)).toBe(expected);
+});
 
 test("toLocalTime agrees with Luxon", () => {
   fc.assert(

@@ -5,7 +5,7 @@ import { AppError } from "@/core/app-error";
 import { DAY_MS, MINUTE_MS } from "./durations";
 import { getZone } from "./time-zone";
 
-const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
+const DATE_PATTERN = /^(\d{4})-(\d\d)-(\d\d)$/;
 const UTC_OPTIONS = { zone: FixedOffsetZone.utcInstance, locale: "en-US" };
 
 /** A reading of a wall clock: YYYY-MM-DD and HH:MM. */
@@ -27,9 +27,16 @@ function splitWallClock(wallClockMs: number): LocalTime {
   return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
 }
 
-/** Whether `date` is a day of the calendar, as YYYY-MM-DD. `Date` also accepts 30 February. */
+/**
+ * Whether `date` is a day of the calendar, as YYYY-MM-DD. `Date.parse` also accepts 30 February, and
+ * on Hermes month 13.
+ */
 export function isCalendarDate(date: string): boolean {
-  return DATE_PATTERN.test(date) && new Date(date).getUTCDate() === Number(date.slice(8));
+  const match = DATE_PATTERN.exec(date);
+  if (!match) return false;
+  const monthIndex = Number(match[2]) - 1;
+  const epochMs = Date.UTC(Number(match[1]), monthIndex, Number(match[3]));
+  return new Date(epochMs).getUTCMonth() === monthIndex;
 }
 
 /** `time` may have seconds. Throws `invalid_local_time`. */
