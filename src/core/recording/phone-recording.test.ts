@@ -133,6 +133,24 @@ describe("Stop of a recording that is long enough to yield", () => {
     expect(fixture.listStoredSeconds().at(-1)).toBe(END_SECOND);
   });
 
+  it("keeps a location task pending until it has finished", async () => {
+    const fixture = await startLongFixture();
+    const stopping = stopRecording(fixture.services);
+    await fixture.deliver([createFix(END_SECOND + 5, (END_SECOND + 5) * 200)]);
+    expect(fixture.listRecordings()).toMatchObject([{ state: "stopped" }]);
+    await stopping;
+  });
+
+  it("stores a fix that arrives meanwhile if the route cannot be saved", async () => {
+    const fixture = await startLongFixture();
+    failWrites(fixture.database, "INSERT", "flight_routes");
+    await Promise.allSettled([
+      stopRecording(fixture.services),
+      fixture.deliver([createFix(END_SECOND + 5, (END_SECOND + 5) * 200)]),
+    ]);
+    expect(fixture.listStoredSeconds().at(-1)).toBe(END_SECOND + 5);
+  });
+
   it("routes to an airport that was changed meanwhile", async () => {
     const fixture = await startLongFixture();
     const arrivalAirport = getSampleAirport("BOS");

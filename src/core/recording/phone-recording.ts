@@ -22,8 +22,8 @@ const MAX_UNSAVED_FIX_COUNT = 3600;
  */
 let unsaved: { recordingId: string; fixes: LocationFix[] } | null = null;
 
-/** The recording whose route is being derived after Stop. Later fixes are not part of it. */
-let stoppingRecordingId: string | null = null;
+/** Set while the route is being derived after Stop. */
+let pendingStop: Promise<void> | null = null;
 
 export function hasFailedWrite(recordingId: string): boolean {
   return unsaved?.recordingId === recordingId;
@@ -92,11 +92,15 @@ export async function stopRecording(services: RecorderServices): Promise<void> {
   const recording = findActiveRecording(database);
   if (recording) {
     const end = { stopReason: "user", endTime: clock.now() } as const;
-    stoppingRecordingId = recording.id;
+    pendingStop = endRecordingInSteps(
+      database,
+      storeWithUnsavedFixes(database, recording, []),
+      end,
+    );
     try {
-      await endRecordingInSteps(database, storeWithUnsavedFixes(database, recording, []), end);
+      await pendingStop;
     } finally {
-      stoppingRecordingId = null;
+      pendingStop = null;
     }
   }
   await locationProvider.stopUpdates();
@@ -110,9 +114,10 @@ export async function recordFixes(
   { database, clock, locationProvider }: RecorderServices,
   fixes: readonly LocationFix[],
 ): Promise<boolean> {
+  // In the background Android runs timers, which Stop needs, only while a location task is pending.
+  if (pendingStop) await Promise.allSettled([pendingStop]);
   const activeRecording = findActiveRecording(database);
   if (activeRecording) {
-    if (activeRecording.id === stoppingRecordingId) return true;
     const recording = storeWithUnsavedFixes(database, activeRecording, fixes);
     const end = findAutomaticEnd(recording, clock.now());
     if (!end) return true;
