@@ -54,14 +54,20 @@ export const productionConfigSchema = serverConfigSchema
 export type ServerConfig = z.infer<typeof serverConfigSchema>;
 export type ProductionConfig = z.infer<typeof productionConfigSchema>;
 
+/** A followed flight costs up to 30 calls, so a share of a small budget would not cover one. */
+const MIN_DEFAULT_INSTALL_QUOTA = 100;
+
 export function getSettings(config: ProductionConfig): Settings {
   const dailyLimit = config.AERODATABOX_DAILY_CALL_LIMIT;
+  const defaultInstallQuota = Math.max(MIN_DEFAULT_INSTALL_QUOTA, Math.ceil(dailyLimit / 6));
+  // Behind a TLS proxy that is not trusted, all clients have the proxy's address.
+  const defaultAddressQuota = config.TRUSTED_PROXY_COUNT > 0 ? 2 * defaultInstallQuota : dailyLimit;
   return {
     dailyProviderCallLimit: dailyLimit,
     dailyProviderCallLimitPerInstall:
-      config.AERODATABOX_DAILY_CALL_LIMIT_PER_INSTALL ?? Math.ceil(dailyLimit / 6),
+      config.AERODATABOX_DAILY_CALL_LIMIT_PER_INSTALL ?? defaultInstallQuota,
     dailyProviderCallLimitPerAddress:
-      config.AERODATABOX_DAILY_CALL_LIMIT_PER_ADDRESS ?? Math.ceil(dailyLimit / 3),
+      config.AERODATABOX_DAILY_CALL_LIMIT_PER_ADDRESS ?? defaultAddressQuota,
     requestsPerMinutePerInstall: config.REQUESTS_PER_MINUTE_PER_INSTALL,
     requestsPerMinutePerAddress: config.REQUESTS_PER_MINUTE_PER_ADDRESS,
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,

@@ -66,6 +66,14 @@ test("an install is refused after its quota", async ({ connectFrom, mocks }) => 
   expect(mocks.provider.requests).toHaveLength(INSTALL_LIMIT);
 });
 
+test("the budget's refusal takes precedence over a quota's", async ({ dependencies }) => {
+  const settings = { ...dependencies.settings, dailyProviderCallLimit: INSTALL_LIMIT };
+  const api = await startApi({ ...dependencies, settings });
+  await sendLookupBurst(api);
+
+  expect((await lookUpFlight(api, 999)).body.code).toBe("upstream_budget_exhausted");
+});
+
 test("another install at the same address can still look up flights", async ({ connectFrom }) => {
   await sendLookupBurst(await connectFrom(BUSY_ADDRESS));
 

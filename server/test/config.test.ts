@@ -16,10 +16,12 @@ test("a key and a database address are enough", () => {
 });
 
 test.each([
-  [{}, 100, 200],
-  [{ AERODATABOX_DAILY_CALL_LIMIT: "6000" }, 1000, 2000],
-  [{ AERODATABOX_DAILY_CALL_LIMIT_PER_INSTALL: "30" }, 30, 200],
-  [{ AERODATABOX_DAILY_CALL_LIMIT_PER_ADDRESS: "600" }, 100, 600],
+  [{}, 100, 600],
+  [{ TRUSTED_PROXY_COUNT: "1" }, 100, 200],
+  [{ TRUSTED_PROXY_COUNT: "1", AERODATABOX_DAILY_CALL_LIMIT: "6000" }, 1000, 2000],
+  [{ TRUSTED_PROXY_COUNT: "1", AERODATABOX_DAILY_CALL_LIMIT: "60" }, 100, 200],
+  [{ AERODATABOX_DAILY_CALL_LIMIT_PER_INSTALL: "30" }, 30, 600],
+  [{ AERODATABOX_DAILY_CALL_LIMIT_PER_ADDRESS: "300" }, 100, 300],
 ])(
   "%j allows %i daily calls per install and %i per address",
   (variables, perInstall, perAddress) => {

@@ -47,20 +47,21 @@ export function reserveProviderCall(
   clients: Client[],
 ): Promise<ReservationOutcome> {
   return runExclusively(database, "provider-usage", async (transaction) => {
+    const [usage] = await transaction
+      .select()
+      .from(providerUsage)
+      .where(eq(providerUsage.utcDate, utcDate));
+    if ((usage?.callCount ?? 0) >= limits.total) return "budget_exhausted";
     const client = await findClientWithQuota(transaction, utcDate, limits, clients);
     if (!client) return "quota_exhausted";
 
-    const budgetRows = await transaction
+    await transaction
       .insert(providerUsage)
       .values({ utcDate, callCount: 1 })
       .onConflictDoUpdate({
         target: providerUsage.utcDate,
         set: { callCount: sql`${providerUsage.callCount} + 1` },
-        setWhere: lt(providerUsage.callCount, limits.total),
-      })
-      .returning();
-    if (budgetRows.length === 0) return "budget_exhausted";
-
+      });
     await transaction
       .insert(clientUsage)
       .values(listQuotas(client).map((quota) => ({ ...quota, utcDate, callCount: 1 })))
