@@ -1,11 +1,11 @@
 import { createLandImage, createShallowness, DAY_WIDTH, readMosaicPixels } from "./imagery/day";
-import { toGreyImage } from "./imagery/grey-image";
 import {
   combineLightsAndClouds,
   cropPolarCaps,
   readClouds,
   readLights,
 } from "./imagery/lights-clouds";
+import { combineTerrainAndChroma, createLumaImage } from "./imagery/luma-chroma";
 import { createTerrain, MAX_COAST_DISTANCE, readHillshade } from "./imagery/terrain";
 import { parseSourcePaths, writeImage } from "./lib/command";
 import { readCoastlineRings } from "./lib/natural-earth";
@@ -23,16 +23,20 @@ async function generateImagery(): Promise<void> {
   };
   const hillshade = await readHillshade(sources.relief, mosaic.coastDistances);
 
-  const day = createLandImage(mosaic, hillshade).jpeg({ quality: 90, chromaSubsampling: "4:4:4" });
-  await writeImage("assets/imagery/day.jpg", day);
-  await writeImage("assets/imagery/day-4096.jpg", day.resize(STANDARD_WIDTH));
-
   // Single-channel files take a quarter of the texture memory.
+  const day = createLandImage(mosaic, hillshade);
+  const luma = (await createLumaImage(day)).jpeg({ quality: 90 });
+  await writeImage("assets/imagery/day-luma.jpg", luma);
+  await writeImage("assets/imagery/day-luma-4096.jpg", luma.resize(STANDARD_WIDTH));
+
   const coastDistances = createDistanceField(rings, STANDARD_WIDTH, MAX_COAST_DISTANCE);
   const terrain = await createTerrain(coastDistances, hillshade, createShallowness(mosaic));
   await writeImage(
-    "assets/imagery/terrain.png",
-    toGreyImage(terrain).png({ compressionLevel: 9, adaptiveFiltering: true }),
+    "assets/imagery/terrain-chroma.png",
+    (await combineTerrainAndChroma(terrain, day)).png({
+      compressionLevel: 9,
+      adaptiveFiltering: true,
+    }),
   );
 
   const land = Uint8Array.from(coastDistances, (distance) => (distance > 0 ? 255 : 0));

@@ -12,7 +12,8 @@ export interface VideoEncoderSettings {
 export interface VideoEncoderSession {
   /**
    * Appends `width * height * 4` bytes of RGBA, top row first. The timestamp follows from the frame
-   * index. The promise resolves when the encoder accepts another frame and `rgba` may be overwritten.
+   * index. `rgba` is copied before the call returns. The promise resolves when the encoder accepts
+   * another frame.
    */
   appendFrame(rgba: Uint8Array): Promise<void>;
   /** Resolves when the file is complete. */

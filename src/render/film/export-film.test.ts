@@ -1,6 +1,7 @@
 import { expect, test, vi } from "vitest";
 
 import type { FilmLengthSec } from "@/core/films/timeline/film-input";
+import { getEarthEffects } from "@/render/globe/earth-effects";
 import { createRouteFlights } from "@dev/film/route-flights";
 import { countSkiaObjects } from "@test/skia-object-count";
 
@@ -28,6 +29,14 @@ function createEncoder() {
   return { session, open: vi.fn(async () => session) };
 }
 
+/** Compiled shaders stay cached for later exports, so they are not a leak. */
+function compileEveryEarthShader() {
+  for (let bits = 0; bits < 16; bits++) {
+    const [hasDay, hasNight, hasTwilight, hasMask] = [1, 2, 4, 8].map((bit) => (bits & bit) > 0);
+    getEarthEffects({ hasDay, hasNight, hasTwilight, hasMask, hasRoute: false });
+  }
+}
+
 const film = await loadTestFilm("FRA,JFK", 15);
 const settings = { film, path: "films/test.mp4", scale: SCALE };
 
@@ -38,6 +47,21 @@ test("encodes 450 frames for 15 s, then finishes", async () => {
   expect(encoder.session.appendFrame).toHaveBeenCalledTimes(450);
   expect(onProgress).toHaveBeenLastCalledWith(1);
   expect(encoder.session.finish).toHaveBeenCalledOnce();
+});
+
+test("draws the next frame while the encoder is busy with the last", async () => {
+  const encoder = createEncoder();
+  const counter = countSkiaObjects();
+  let createdWhileEncoding = 0;
+  encoder.session.appendFrame.mockImplementationOnce(async () => {
+    const createdCount = counter.getCreatedCount();
+    await Promise.resolve();
+    createdWhileEncoding = counter.getCreatedCount() - createdCount;
+    throw new Error("stopped");
+  });
+  await expect(exportFilm({ ...settings, encoder })).rejects.toThrow("stopped");
+  counter.stop();
+  expect(createdWhileEncoding).toBeGreaterThan(0);
 });
 
 test("opens a 1080×1920 file at 30 frames per second", async () => {
@@ -72,6 +96,7 @@ test("rejects with the encoder's error even when cancelling fails too", async ()
 test("holds no more Skia objects at the last frame of 60 s than at the hundredth", async () => {
   const journey = await loadTestFilm("LIS,FCO,FCO/IST,DXB,SYD", 60);
   const counts: number[] = [];
+  compileEveryEarthShader();
   const counter = countSkiaObjects();
   await exportFilm({
     ...settings,

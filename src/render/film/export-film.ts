@@ -26,10 +26,16 @@ async function encodeFrames(
   session: VideoEncoderSession,
 ): Promise<void> {
   const frameCount = film.timeline.lengthSec * FILM_FRAME_RATE;
+  let pixels = surface.renderFrame(0);
+  async function prepareFrame(frameIndex: number): Promise<void> {
+    if (frameIndex < frameCount) pixels = surface.renderFrame(frameIndex / FILM_FRAME_RATE);
+    await yieldToEventLoop();
+  }
+
   for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
     throwIfAborted(signal);
-    const pixels = surface.renderFrame(frameIndex / FILM_FRAME_RATE);
-    await Promise.all([session.appendFrame(pixels), yieldToEventLoop()]);
+    // The encoder works on its own thread, so the next frame is drawn meanwhile.
+    await Promise.all([session.appendFrame(pixels), prepareFrame(frameIndex + 1)]);
     onProgress?.((frameIndex + 1) / frameCount);
   }
   throwIfAborted(signal);

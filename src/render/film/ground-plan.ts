@@ -3,14 +3,11 @@ import { FILM_WIDTH_PX } from "@/core/films/timeline/film-input";
 import { CLOSING_FIGURES_TOP, scaleBox } from "@/core/films/timeline/film-layout";
 import { getFilmScene, type FilmScene } from "@/core/films/timeline/film-scene";
 import { createSeries, smoothSeries } from "@/core/films/timeline/series";
-import { selectColumnFraction } from "@/render/reduced-earth/column-fraction";
-import {
-  BAND_HEIGHT_PX,
-  listGroundSpans,
-  type GroundSpan,
-} from "@/render/reduced-earth/ground-spans";
-import { probeGround } from "@/render/reduced-earth/probe-ground";
+import { listGroundSpans, type GroundSpan } from "@/render/reduced-earth/ground-spans";
+import type { HalvingLoss } from "@/render/reduced-earth/halving-loss";
+import { probeGround, type GroundProbe } from "@/render/reduced-earth/probe-ground";
 import type { RenderTarget } from "@/render/reduced-earth/render-target";
+import { selectShadingRates, type ShadingRate } from "@/render/reduced-earth/shading-rate";
 
 import { getEarthView } from "./draw-film-frame";
 import { FIGURES_SCRIM_ALPHA } from "./draw-scrims";
@@ -24,30 +21,55 @@ export interface GroundPlan {
 }
 
 const PROBES_PER_SECOND = 2;
-/** One row stands for a whole band and for half a second of motion, so its neighbours count too. */
+/** A few rows stand for a whole band and for half a second of motion, so their neighbours count too. */
 const SMOOTHING_SIGMA_BANDS = 1;
 
-/** Measures the detail of the ground throughout the film. It draws on `target`. */
-export function planGround(target: RenderTarget, { timeline, resources }: LoadedFilm): GroundPlan {
-  const pixelRatio = target.width / FILM_WIDTH_PX;
-  const views = createSeries(timeline.lengthSec * PROBES_PER_SECOND + 1, (index) =>
-    getEarthView(resources, getFilmScene(timeline, index / PROBES_PER_SECOND), pixelRatio),
+function smoothLosses(losses: readonly HalvingLoss[]): HalvingLoss[] {
+  const columnLosses = smoothSeries(
+    losses.map((loss) => loss.columnLoss),
+    SMOOTHING_SIGMA_BANDS,
   );
-  const probes = probeGround(target, resources.earth, views).map((losses) =>
-    smoothSeries(losses, SMOOTHING_SIGMA_BANDS),
+  const rowLosses = smoothSeries(
+    losses.map((loss) => loss.rowLoss),
+    SMOOTHING_SIGMA_BANDS,
   );
+  return columnLosses.map((columnLoss, index) => ({ columnLoss, rowLoss: rowLosses[index] }));
+}
 
-  function listColumnFractions(timeSec: number): number[] {
+function createProbe(
+  { timeline, resources }: LoadedFilm,
+  timeSec: number,
+  pixelRatio: number,
+): GroundProbe {
+  // A probe counts from the time of the one before, when the scrim is thinner.
+  const scrimAlpha =
+    FIGURES_SCRIM_ALPHA * getFiguresScrimOpacity(timeline, timeSec - 1 / PROBES_PER_SECOND);
+  return {
+    view: getEarthView(resources, getFilmScene(timeline, timeSec), pixelRatio),
+    getContrast: (y) => (y > CLOSING_FIGURES_TOP ? 1 - scrimAlpha : 1),
+  };
+}
+
+/** Measures the detail of the ground throughout the film. It draws on `target`. */
+export function planGround(target: RenderTarget, film: LoadedFilm): GroundPlan {
+  const { timeline, resources } = film;
+  const pixelRatio = target.width / FILM_WIDTH_PX;
+  const probes = createSeries(timeline.lengthSec * PROBES_PER_SECOND + 1, (index) =>
+    createProbe(film, index / PROBES_PER_SECOND, pixelRatio),
+  );
+  const lossesByProbe = probeGround(target, resources.earth, probes).map(smoothLosses);
+
+  function listRates(timeSec: number): ShadingRate[] {
     const position = timeSec * PROBES_PER_SECOND;
     const probeIndex = Math.min(Math.floor(position), probes.length - 2);
-    const scrimTop = CLOSING_FIGURES_TOP * pixelRatio;
-    // The loss is a square of contrast, which the scrim lowers.
-    const scrimFactor = (1 - FIGURES_SCRIM_ALPHA * getFiguresScrimOpacity(timeline, timeSec)) ** 2;
-    return probes[probeIndex].map((earlierLoss, bandIndex) => {
-      const loss = mix(earlierLoss, probes[probeIndex + 1][bandIndex], position - probeIndex);
-      const isUnderScrim = bandIndex * BAND_HEIGHT_PX > scrimTop;
-      return selectColumnFraction(isUnderScrim ? loss * scrimFactor : loss);
+    const losses = lossesByProbe[probeIndex].map((earlier, bandIndex) => {
+      const later = lossesByProbe[probeIndex + 1][bandIndex];
+      return {
+        columnLoss: mix(earlier.columnLoss, later.columnLoss, position - probeIndex),
+        rowLoss: mix(earlier.rowLoss, later.rowLoss, position - probeIndex),
+      };
     });
+    return selectShadingRates(losses);
   }
 
   return {
@@ -57,7 +79,7 @@ export function planGround(target: RenderTarget, { timeline, resources }: Loaded
       return listGroundSpans(
         getEarthView(resources, scene, pixelRatio),
         target,
-        listColumnFractions(scene.timeSec),
+        listRates(scene.timeSec),
         hiddenBox && scaleBox(hiddenBox, pixelRatio),
       );
     },

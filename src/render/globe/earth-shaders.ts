@@ -1,10 +1,11 @@
 // Lengths are in Earth radii and colours are gamma-encoded. Everything is `float`, because `half`
 // has 16 bits on phones. The order of the uniforms is the order in earth-uniforms.ts.
 
-/** The terms that a ground shader is compiled with. A view needs only those that it shows. */
-export interface GroundFeatures {
+/** The terms that the shaders are compiled with. A view needs only those that it shows. */
+export interface EarthFeatures {
   hasDay: boolean;
   hasNight: boolean;
+  hasTwilight: boolean;
   hasMask: boolean;
   hasRoute: boolean;
 }
@@ -12,6 +13,9 @@ export interface GroundFeatures {
 /** Sines of the sun's elevation. The day terms are zero below the first, the night terms above the second. */
 export const FULL_NIGHT_SUN_SINE = -0.12;
 export const FULL_DAY_SUN_SINE = 0.2;
+/** The colours of the sun and the air change only between these sines. */
+export const MIN_TWILIGHT_SUN_SINE = -0.31;
+export const MAX_TWILIGHT_SUN_SINE = 0.39;
 
 const SHARED_SOURCE = `
 uniform float3 eye;
@@ -33,10 +37,11 @@ float getDither(float2 point) {
 
 // Light scattered along a ray. density is 0 for no air and 1 for a ray that grazes the ground.
 float3 getAirLight(float density, float sunSine, float sunAlignment) {
-  float daylight = smoothstep(-0.26, 0.3, sunSine);
+  float daylight = HAS_TWILIGHT ? smoothstep(-0.26, 0.3, sunSine) : float(HAS_DAY);
   float dense = density * density;
   float3 light = mix(float3(0.07, 0.15, 0.36), float3(0.2, 0.47, 1.0), daylight) * density
     + mix(float3(0.03, 0.08, 0.08), float3(0.5, 0.4, 0.04), daylight * daylight) * dense;
+  if (!HAS_TWILIGHT) return light;
 
   // Air reddens where the sun is low, and most of all toward the sun.
   float twilight = saturate(1.0 - abs(sunSine - 0.04) * 2.9);
@@ -47,7 +52,7 @@ float3 getAirLight(float density, float sunSine, float sunAlignment) {
 `;
 
 /** The glow outside the limb, to be added to the stars. */
-export const SKY_SOURCE = `${SHARED_SOURCE}
+const SKY_SOURCE = `${SHARED_SOURCE}
 uniform float atmosphereHeight;
 
 half4 main(float2 point) {
@@ -69,9 +74,9 @@ uniform float maskTexelSize;
 uniform float routeOpacity;
 
 // Each image spans the unit square.
-uniform shader dayImage;
+uniform shader dayLumaImage;
 uniform shader lightsCloudsImage;
-uniform shader terrainImage;
+uniform shader terrainChromaImage;
 uniform shader detailImage;
 uniform shader maskImage;
 uniform shader routeImage;
@@ -81,8 +86,8 @@ const float FULL_NIGHT_SUN_SINE = ${FULL_NIGHT_SUN_SINE};
 const float FULL_DAY_SUN_SINE = ${FULL_DAY_SUN_SINE};
 const float DETAIL_TILES_PER_TURN = 48.0;
 const float DETAIL_MEAN_LIGHT = 0.08;
-// terrainImage is 0.5 on the coast and changes by 0.1 per texel up to COAST_BAND. Beyond that it
-// holds ruggedness on land and depth at sea.
+// The red of terrainChromaImage is 0.5 on the coast and changes by 0.1 per texel up to COAST_BAND.
+// Beyond that it holds ruggedness on land and depth at sea.
 const float COAST_BAND = 0.15;
 const float TERRAIN_TEXEL_SIZE = 2.0 * PI / 4096.0;
 
@@ -109,8 +114,9 @@ float getLandCoverage(float2 angles, float coast, float roughness, float footpri
   return land;
 }
 
-float3 getLandColor(float2 uv, float coast, float2 detail) {
-  float3 color = dayImage.eval(uv).rgb;
+// chroma is the difference of red and of blue from the luma.
+float3 getLandColor(float2 uv, float2 chroma, float coast, float2 detail) {
+  float3 color = dayLumaImage.eval(uv).r + float3(chroma.x, dot(chroma, float2(-0.508, -0.186)), chroma.y);
   float ruggedness = saturate((coast - COAST_BAND) / (0.5 - COAST_BAND));
   float vegetation = saturate(1.25 - color.r * 1.55);
   color *= 1.0 + detail.x * (0.12 + 0.95 * ruggedness);
@@ -165,11 +171,12 @@ half4 main(float2 point) {
   // The offset hides the texel grid of magnified imagery.
   float2 warpedUv = uv + detail.yx * float2(0.00016, 0.00022);
 
-  float coast = terrainImage.eval(uv).r - 0.5;
+  float3 terrain = terrainChromaImage.eval(uv).rgb - float3(0.5, 0.502, 0.502);
+  float coast = terrain.x;
   float land = getLandCoverage(angles, coast, detail.y, footprint);
   float3 albedo = getWaterColor(coast, detail.xy);
   if (land > 0.0) {
-    albedo = mix(albedo, getLandColor(warpedUv, coast, detail.xy), land);
+    albedo = mix(albedo, getLandColor(warpedUv, terrain.yz, coast, detail.xy), land);
   }
 
   // Lights are above the middle level, and clouds below it.
@@ -185,7 +192,8 @@ half4 main(float2 point) {
   float daylight = !HAS_NIGHT ? 1.0 : !HAS_DAY ? 0.0 : smoothstep(FULL_NIGHT_SUN_SINE, FULL_DAY_SUN_SINE, sunSine);
   float3 color = float3(0.0);
   if (HAS_DAY) {
-    float3 sunColor = mix(float3(1.3, 0.84, 0.52), float3(1.02, 1.0, 0.98), smoothstep(-0.02, 0.3, sunSine));
+    float whiteness = HAS_TWILIGHT ? smoothstep(-0.02, 0.3, sunSine) : 1.0;
+    float3 sunColor = mix(float3(1.3, 0.84, 0.52), float3(1.02, 1.0, 0.98), whiteness);
     color = albedo * sunColor * (daylight * (0.84 + 0.22 * sunSine))
       + getGlint(sunAlignment, sunSine, viewCosine, detail.y) * ((1.0 - land) * (1.0 - cloud));
   }
@@ -213,11 +221,12 @@ half4 main(float2 point) {
 }
 `;
 
-export function getGroundSource({ hasDay, hasNight, hasMask, hasRoute }: GroundFeatures): string {
-  return `
-const bool HAS_DAY = ${hasDay};
-const bool HAS_NIGHT = ${hasNight};
-const bool HAS_MASK = ${hasMask};
-const bool HAS_ROUTE = ${hasRoute};
-${GROUND_SOURCE}`;
+export function getEarthSources(features: EarthFeatures): { ground: string; sky: string } {
+  const constants = `
+const bool HAS_DAY = ${features.hasDay};
+const bool HAS_NIGHT = ${features.hasNight};
+const bool HAS_TWILIGHT = ${features.hasTwilight};
+const bool HAS_MASK = ${features.hasMask};
+const bool HAS_ROUTE = ${features.hasRoute};`;
+  return { ground: constants + GROUND_SOURCE, sky: constants + SKY_SOURCE };
 }

@@ -17,9 +17,9 @@ export function createGroundShader(
     ...getGroundUniforms(projection, activeMask, routeTexture ? 1 : 0),
   ];
   return groundEffect.makeShaderWithChildren(uniforms, [
-    imageShaders.day,
+    imageShaders.dayLuma,
     imageShaders.lights,
-    imageShaders.terrain,
+    imageShaders.terrainChroma,
     imageShaders.detail,
     activeMask?.mask.shader ?? emptyShader,
     routeTexture ?? emptyShader,

@@ -4,18 +4,17 @@ import {
   Skia,
   TileMode,
   type SkImage,
-  type SkRuntimeEffect,
   type SkShader,
 } from "@shopify/react-native-skia";
 
-import standardDayAsset from "@assets/imagery/day-4096.jpg";
-import fullDayAsset from "@assets/imagery/day.jpg";
+import standardLumaAsset from "@assets/imagery/day-luma-4096.jpg";
+import fullLumaAsset from "@assets/imagery/day-luma.jpg";
 import detailAsset from "@assets/imagery/detail.png";
 import standardLightsAsset from "@assets/imagery/lights-clouds-4096.jpg";
 import fullLightsAsset from "@assets/imagery/lights-clouds.jpg";
-import terrainAsset from "@assets/imagery/terrain.png";
+import terrainChromaAsset from "@assets/imagery/terrain-chroma.png";
 
-import { getGroundSource, SKY_SOURCE } from "./earth-shaders";
+import { ALL_FEATURES, getEarthEffects, type EarthEffects } from "./earth-effects";
 import { createImageShader, MAP_SAMPLING } from "./image-shader";
 import { createStars, type StarPatch } from "./stars";
 import { supportsTextureWidth } from "./texture-probe";
@@ -23,13 +22,10 @@ import { supportsTextureWidth } from "./texture-probe";
 /** "standard" imagery is 4096 px wide, which every GPU accepts. */
 export type EarthQuality = "standard" | "full";
 
-export type ImageShaders = Record<"day" | "lights" | "terrain" | "detail", SkShader>;
+export type ImageShaders = Record<"dayLuma" | "lights" | "terrainChroma" | "detail", SkShader>;
 
 /** Holds no GPU object, so any thread can draw it; each thread uploads the images once. */
-export interface Earth {
-  /** Has every term, so that a screen never waits for another to compile. */
-  groundEffect: SkRuntimeEffect;
-  skyEffect: SkRuntimeEffect;
+export interface Earth extends EarthEffects {
   imageShaders: ImageShaders;
   /** These read the nearest mipmap level, where those of `imageShaders` blend two. */
   singleLevelShaders: Pick<ImageShaders, "lights" | "detail">;
@@ -52,12 +48,6 @@ async function loadImage(asset: number): Promise<SkImage> {
   return image;
 }
 
-export function compileEffect(source: string): SkRuntimeEffect {
-  const effect = Skia.RuntimeEffect.Make(source);
-  if (!effect) throw new Error("Could not compile an Earth shader.");
-  return effect;
-}
-
 function getPixelCount(image: SkImage): number {
   return image.width() * image.height();
 }
@@ -66,14 +56,14 @@ async function createEarth(quality: EarthQuality): Promise<Earth> {
   const isFull = quality === "full";
   if (isFull && !supportsTextureWidth(FULL_IMAGERY_WIDTH_PX)) return loadEarth("standard");
 
-  const [day, lights, terrain, detail] = await Promise.all([
+  const [dayLuma, lights, terrainChroma, detail] = await Promise.all([
+    loadImage(isFull ? fullLumaAsset : standardLumaAsset),
+    loadImage(isFull ? fullLightsAsset : standardLightsAsset),
     // Skia decodes an image when it is first drawn. Screens draw on the UI thread, so their largest
     // image is decoded here instead.
-    isFull
-      ? loadImage(fullDayAsset)
-      : loadImage(standardDayAsset).then((image) => image.makeNonTextureImage() ?? image),
-    loadImage(isFull ? fullLightsAsset : standardLightsAsset),
-    loadImage(terrainAsset),
+    loadImage(terrainChromaAsset).then((image) =>
+      isFull ? image : (image.makeNonTextureImage() ?? image),
+    ),
     loadImage(detailAsset),
   ]);
   const createMipmappedShaders = (mipmap: MipmapMode): Earth["singleLevelShaders"] => ({
@@ -81,21 +71,19 @@ async function createEarth(quality: EarthQuality): Promise<Earth> {
     detail: createImageShader(detail, { ...MAP_SAMPLING, tileY: TileMode.Repeat, mipmap }),
   });
   return {
-    groundEffect: compileEffect(
-      getGroundSource({ hasDay: true, hasNight: true, hasMask: true, hasRoute: true }),
-    ),
-    skyEffect: compileEffect(SKY_SOURCE),
+    // With every term, so that a screen never waits for another shader to compile.
+    ...getEarthEffects(ALL_FEATURES),
     imageShaders: {
-      day: createImageShader(day),
-      terrain: createImageShader(terrain),
+      dayLuma: createImageShader(dayLuma),
+      terrainChroma: createImageShader(terrainChroma),
       ...createMipmappedShaders(MipmapMode.Linear),
     },
     singleLevelShaders: createMipmappedShaders(MipmapMode.Nearest),
     emptyShader: Skia.Shader.MakeColor(Skia.Color("transparent")),
     stars: createStars(),
     textureByteCount:
-      getPixelCount(day) * 4 +
-      getPixelCount(terrain) +
+      getPixelCount(dayLuma) +
+      getPixelCount(terrainChroma) * 4 +
       (getPixelCount(lights) + getPixelCount(detail) * 4) * MIPMAP_OVERHEAD,
   };
 }

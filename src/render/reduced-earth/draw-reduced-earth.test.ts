@@ -1,6 +1,7 @@
 import { Skia } from "@shopify/react-native-skia";
 import { expect, test } from "vitest";
 
+import { toUnitVector } from "@/core/geo/vector";
 import { drawEarth } from "@/render/globe/draw-earth";
 import { loadEarth } from "@/render/globe/load-earth";
 import { atMidnight, createView, SIZE_PX } from "@test/earth-views";
@@ -9,20 +10,16 @@ import { renderPixels } from "@test/skia-pixels";
 import { drawReducedEarth } from "./draw-reduced-earth";
 import { listGroundSpans } from "./ground-spans";
 import { toRenderTarget } from "./render-target";
+import { FULL_RATE } from "./shading-rate";
 
 const SIZE = { width: SIZE_PX, height: SIZE_PX };
 const ROTTERDAM = { lat: 52, lon: 4.3 };
 const earth = await loadEarth("standard");
 
 /** The mean and the greatest difference in levels from `drawEarth`. */
-function compareWithFullEarth(view, columnFractions) {
+function compareWithFullEarth(view, rates) {
   const surface = Skia.Surface.Make(SIZE_PX, SIZE_PX)!;
-  drawReducedEarth(
-    toRenderTarget(surface),
-    earth,
-    view,
-    listGroundSpans(view, SIZE, columnFractions, null),
-  );
+  drawReducedEarth(toRenderTarget(surface), earth, view, listGroundSpans(view, SIZE, rates, null));
   const reduced = renderPixels(SIZE_PX, SIZE_PX, (canvas) =>
     canvas.drawImage(surface.makeImageSnapshot(), 0, 0),
   );
@@ -35,21 +32,44 @@ function compareWithFullEarth(view, columnFractions) {
 }
 
 test.each([
-  [1 / 3, 1 / 3],
-  [1 / 2, 3 / 4],
-  [1, 2 / 5],
-])("bands of %d and %d of the columns differ by under 2 levels on average", (upper, lower) => {
+  [
+    { columns: 1 / 3, rows: 1 },
+    { columns: 2 / 5, rows: 1 / 2 },
+  ],
+  [
+    { columns: 1 / 2, rows: 1 / 2 },
+    { columns: 3 / 4, rows: 1 },
+  ],
+  [FULL_RATE, { columns: 3 / 4, rows: 1 / 2 }],
+])("bands at %o and %o differ by under 2 levels on average", (upper, lower) => {
   const view = createView(ROTTERDAM, 100, { tiltDeg: 50 });
   expect(compareWithFullEarth(view, [upper, lower]).mean).toBeLessThan(2);
 });
 
 test.each([
   ["day", createView(ROTTERDAM, 100, { tiltDeg: 50 })],
+  [
+    "dusk",
+    {
+      ...createView(ROTTERDAM, 100, { tiltDeg: 50 }),
+      sunDirection: toUnitVector({ lat: 0, lon: 94 }),
+    },
+  ],
   ["night", atMidnight(createView(ROTTERDAM, 100, { tiltDeg: 50 }))],
 ])("with every column, %s differs by at most 1 level", (_, view) => {
-  expect(compareWithFullEarth(view, [1, 1]).max).toBeLessThanOrEqual(1);
+  expect(compareWithFullEarth(view, [FULL_RATE, FULL_RATE]).max).toBeLessThanOrEqual(1);
 });
 
 test("the whole Earth keeps its limb", () => {
-  expect(compareWithFullEarth(createView(ROTTERDAM, 30_000), [1, 1]).mean).toBeLessThan(0.2);
+  expect(
+    compareWithFullEarth(createView(ROTTERDAM, 30_000), [FULL_RATE, FULL_RATE]).mean,
+  ).toBeLessThan(0.2);
+});
+
+test("half the rows leave no seam at the edges of a band", () => {
+  const rates = [
+    { columns: 1 / 2, rows: 1 / 2 },
+    { columns: 2 / 5, rows: 1 / 2 },
+  ];
+  expect(compareWithFullEarth(createView({ lat: 35, lon: 18 }, 100), rates).max).toBeLessThan(5);
 });

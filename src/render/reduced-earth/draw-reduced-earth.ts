@@ -11,16 +11,14 @@ import {
 import { drawSky } from "@/render/globe/draw-earth";
 import type { EarthView } from "@/render/globe/earth-view";
 import { fillTriangles } from "@/render/globe/fill-triangles";
+import { createGroundShader } from "@/render/globe/ground-shader";
 import type { Earth } from "@/render/globe/load-earth";
 
 import { getBoxTriangles } from "./box-triangles";
-import { MAX_STRETCHED_FRACTION } from "./column-fraction";
 import type { GroundSpan } from "./ground-spans";
-import { createSpecializedGroundShader } from "./ground-variants";
 import type { RenderTarget } from "./render-target";
-
-/** The stretching filter reads this many shaded columns past each side of a span. */
-const FILTER_REACH = 1;
+import { FULL_RATE, MAX_REDUCED_COLUMNS } from "./shading-rate";
+import { specializeEarth } from "./specialize-earth";
 
 function getDeviceTriangles({ left, top, right, bottom }: GroundSpan): SkPoint[] {
   return getBoxTriangles(left, top, right, bottom);
@@ -36,20 +34,23 @@ function getViewportTriangles(span: GroundSpan, { pixelRatio = 1 }: EarthView): 
   );
 }
 
-/** A span is squeezed toward the centre of the first column, which keeps that column in place. */
-function getSqueezedTriangles({ left, top, right, bottom, columnFraction }: GroundSpan): SkPoint[] {
-  const offset = (1 - columnFraction) / 2;
+/** A span is squeezed toward the centres of the surface's first column and of its own first row. */
+function getSqueezedTriangles({ left, top, right, bottom, rate }: GroundSpan): SkPoint[] {
+  const offsetX = (1 - rate.columns) / 2;
+  const squeezedTop = top + (1 - rate.rows) / 2;
   return getBoxTriangles(
-    left * columnFraction + offset,
-    top,
-    right * columnFraction + offset,
-    bottom,
+    left * rate.columns + offsetX,
+    squeezedTop,
+    right * rate.columns + offsetX,
+    squeezedTop + (bottom - top) * rate.rows,
   );
 }
 
-function padSpan(span: GroundSpan): GroundSpan {
-  const padding = FILTER_REACH / span.columnFraction;
-  return { ...span, left: span.left - padding, right: span.right + padding };
+/** Adds the pixels that the stretching filter reads beyond the span. */
+function padSpan({ left, top, right, bottom, rate }: GroundSpan): GroundSpan {
+  const paddingX = 1 / rate.columns;
+  const paddingY = rate.rows < 1 ? 1 / rate.rows : 0;
+  return { left: left - paddingX, top, right: right + paddingX, bottom: bottom + paddingY, rate };
 }
 
 /**
@@ -72,7 +73,7 @@ function shadeSqueezedSpans(
     paddedSpans.flatMap((span) => getViewportTriangles(span, view)),
   );
   // Every copy has the same size, so that Skia reuses one texture.
-  const width = Math.ceil(target.width * MAX_STRETCHED_FRACTION) + FILTER_REACH;
+  const width = Math.ceil(target.width * MAX_REDUCED_COLUMNS) + 1;
   const image = target.surface.makeImageSnapshot({ x: 0, y: 0, width, height: target.height });
   const shader = image.makeShaderOptions(
     TileMode.Clamp,
@@ -84,11 +85,7 @@ function shadeSqueezedSpans(
   return shader;
 }
 
-/**
- * Fills `target` as `drawEarth` would, but shades the ground only in `spans`, and only in each span's
- * fraction of the columns. All rows are kept, because a tilted camera compresses the imagery
- * vertically.
- */
+/** Fills `target` as `drawEarth` would, but shades the ground only in `spans`, each at its own rate. */
 export function drawReducedEarth(
   target: RenderTarget,
   earth: Earth,
@@ -97,14 +94,15 @@ export function drawReducedEarth(
 ): void {
   const { pixelRatio = 1 } = view;
   const { canvas } = target;
-  const stretchedSpans = spans.filter((span) => span.columnFraction < 1);
-  const directSpans = spans.filter((span) => span.columnFraction === 1);
-  const ground = createSpecializedGroundShader(earth, view);
+  const stretchedSpans = spans.filter((span) => span.rate !== FULL_RATE);
+  const directSpans = spans.filter((span) => span.rate === FULL_RATE);
+  const specializedEarth = specializeEarth(earth, view);
+  const ground = createGroundShader(specializedEarth, view);
   const squeezedGround = shadeSqueezedSpans(target, ground, view, stretchedSpans);
 
   canvas.save();
   canvas.scale(pixelRatio, pixelRatio);
-  drawSky(canvas, earth, view);
+  drawSky(canvas, specializedEarth, view);
   canvas.restore();
   fillTriangles(
     canvas,

@@ -4,9 +4,11 @@ import type { Viewport } from "@/core/geo/camera";
 import type { EarthView } from "@/render/globe/earth-view";
 import { createLimbWidthFunction, getLimbOverlap } from "@/render/globe/limb";
 
-/** A rectangle of ground in device pixels, and the fraction of its columns that is shaded. */
+import type { ShadingRate } from "./shading-rate";
+
+/** A rectangle of ground in device pixels, and the rate at which it is shaded. */
 export interface GroundSpan extends Box {
-  columnFraction: number;
+  rate: ShadingRate;
 }
 
 /** The surface is cut into bands of this many rows. It is even, because GPUs shade blocks of 2×2. */
@@ -41,23 +43,23 @@ function subtractBox(band: Box, hole: Box | null): Box[] {
 
 /**
  * Covers the ground on a surface of `size`, apart from `hiddenBox`, which is in device pixels.
- * `columnFractions` has one value per band.
+ * `rates` has one value per band.
  */
 export function listGroundSpans(
   view: EarthView,
   size: Viewport,
-  columnFractions: readonly number[],
+  rates: readonly ShadingRate[],
   hiddenBox: Box | null,
 ): GroundSpan[] {
   const spans: GroundSpan[] = [];
   listBandBoxes(view, size).forEach((band, bandIndex) => {
     if (!band) return;
-    const columnFraction = columnFractions[bandIndex];
+    const rate = rates[bandIndex];
     for (const { left, top, right, bottom } of subtractBox(band, hiddenBox)) {
       const above = spans.at(-1);
-      if (above?.left === left && above.right === right && above.columnFraction === columnFraction)
+      if (above?.left === left && above.right === right && above.rate === rate)
         above.bottom = bottom;
-      else spans.push({ left, top, right, bottom, columnFraction });
+      else spans.push({ left, top, right, bottom, rate });
     }
   });
   return spans;

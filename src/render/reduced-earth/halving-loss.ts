@@ -1,38 +1,49 @@
+/** The SSIM that ground would lose if every other column, or row, were the mean of its neighbours. */
+export interface HalvingLoss {
+  columnLoss: number;
+  rowLoss: number;
+}
+
 const BYTES_PER_PIXEL = 4;
 const GREEN_OFFSET = 1;
 /** SSIM's window, and its constant that keeps flat areas from dividing by zero. */
 const WINDOW_PX = 8;
 const SSIM_STABILIZER = (0.03 * 255) ** 2;
 /** The windows sample the row and need not cover it. */
-const WINDOW_SPACING_PX = 20;
+const WINDOW_SPACING_PX = 24;
 
 /**
- * Estimates the SSIM that a row of RGBA pixels would lose if every other pixel were the mean of its
- * neighbours. It reads only green, which carries most of the luminance.
+ * Estimates the loss on the middle one of three `rows` of RGBA pixels, when they are shown at
+ * `contrast` from 0 to 1. It reads only green, which carries most of the luminance.
  */
-export function getHalvingLoss(row: Uint8Array): number {
-  const windowCount = Math.floor(row.length / BYTES_PER_PIXEL / WINDOW_SPACING_PX);
-  let lossSum = 0;
+export function getHalvingLoss(rows: Uint8Array, contrast: number): HalvingLoss {
+  const rowByteCount = rows.length / 3;
+  const windowCount = Math.floor(rowByteCount / BYTES_PER_PIXEL / WINDOW_SPACING_PX);
+  const stabilizer = SSIM_STABILIZER / (contrast * contrast);
+  const loss = { columnLoss: 0, rowLoss: 0 };
   for (let windowIndex = 0; windowIndex < windowCount; windowIndex++) {
-    let offset = (windowIndex * WINDOW_SPACING_PX + 1) * BYTES_PER_PIXEL + GREEN_OFFSET;
-    let previous = row[offset - BYTES_PER_PIXEL];
-    let level = row[offset];
+    const start = rowByteCount + (windowIndex * WINDOW_SPACING_PX + 1) * BYTES_PER_PIXEL;
+    const end = start + WINDOW_PX * BYTES_PER_PIXEL;
     let sum = 0;
     let squareSum = 0;
-    let errorSquareSum = 0;
-    for (let index = 0; index < WINDOW_PX; index++) {
-      offset += BYTES_PER_PIXEL;
-      const next = row[offset];
-      const error = level - (previous + next) / 2;
+    let columnErrorSum = 0;
+    let rowErrorSum = 0;
+    for (let offset = start + GREEN_OFFSET; offset < end; offset += BYTES_PER_PIXEL) {
+      const level = rows[offset];
+      // Doubled, so that the loop has only integers, which an interpreter does not allocate.
+      const columnError =
+        2 * level - rows[offset - BYTES_PER_PIXEL] - rows[offset + BYTES_PER_PIXEL];
+      const rowError = 2 * level - rows[offset - rowByteCount] - rows[offset + rowByteCount];
       sum += level;
       squareSum += level * level;
-      errorSquareSum += error * error;
-      previous = level;
-      level = next;
+      columnErrorSum += columnError * columnError;
+      rowErrorSum += rowError * rowError;
     }
     const variance = (squareSum - (sum * sum) / WINDOW_PX) / WINDOW_PX;
-    // Only half of the pixels would have their error.
-    lossSum += errorSquareSum / (2 * WINDOW_PX) / (2 * variance + SSIM_STABILIZER);
+    // The squares are 4 times too large, and only half of the pixels would have their error.
+    const weight = 1 / (8 * WINDOW_PX * windowCount * (2 * variance + stabilizer));
+    loss.columnLoss += columnErrorSum * weight;
+    loss.rowLoss += rowErrorSum * weight;
   }
-  return lossSum / Math.max(1, windowCount);
+  return loss;
 }

@@ -8,15 +8,28 @@ import {
 
 import type { EarthView } from "@/render/globe/earth-view";
 import { fillTriangles } from "@/render/globe/fill-triangles";
+import { createGroundShader } from "@/render/globe/ground-shader";
 import type { Earth } from "@/render/globe/load-earth";
 
 import { getBoxTriangles } from "./box-triangles";
 import { BAND_HEIGHT_PX, getBandCount, listBandBoxes } from "./ground-spans";
-import { createSpecializedGroundShader } from "./ground-variants";
-import { getHalvingLoss } from "./halving-loss";
+import { getHalvingLoss, type HalvingLoss } from "./halving-loss";
 import type { RenderTarget } from "./render-target";
+import { specializeEarth } from "./specialize-earth";
 
-/** Shades the middle row of every band at full resolution, into the rows from `firstRow`. */
+export interface GroundProbe {
+  view: EarthView;
+  /** The part of the ground's contrast that the overlays leave at the viewport's `y`, from 0 to 1. */
+  getContrast(y: number): number;
+}
+
+const ROWS_PER_BAND = 3;
+
+function getMiddleY(bandIndex: number, { pixelRatio = 1 }: EarthView): number {
+  return ((bandIndex + 0.5) * BAND_HEIGHT_PX) / pixelRatio;
+}
+
+/** Shades the middle rows of every band at full resolution, packed into the rows from `firstRow`. */
 function drawMiddleRows(
   target: RenderTarget,
   earth: Earth,
@@ -28,46 +41,51 @@ function drawMiddleRows(
   const shaderPoints: SkPoint[] = [];
   for (const [bandIndex, band] of listBandBoxes(view, target).entries()) {
     if (!band) continue;
-    const row = firstRow + bandIndex;
-    const y = ((bandIndex + 0.5) * BAND_HEIGHT_PX) / pixelRatio;
-    points.push(...getBoxTriangles(0, row, target.width, row + 1));
-    shaderPoints.push(...getBoxTriangles(0, y, target.width / pixelRatio, y + 1 / pixelRatio));
+    const row = firstRow + bandIndex * ROWS_PER_BAND;
+    const y = getMiddleY(bandIndex, view);
+    points.push(...getBoxTriangles(0, row, target.width, row + ROWS_PER_BAND));
+    shaderPoints.push(
+      ...getBoxTriangles(0, y, target.width / pixelRatio, y + ROWS_PER_BAND / pixelRatio),
+    );
   }
-  const shader = createSpecializedGroundShader(earth, view);
+  const shader = createGroundShader(specializeEarth(earth, view), view);
   fillTriangles(target.canvas, VertexMode.Triangles, points, shader, BlendMode.Src, shaderPoints);
   shader.dispose();
 }
 
-function probeBatch(target: RenderTarget, earth: Earth, views: EarthView[]): number[][] {
+function probeBatch(target: RenderTarget, earth: Earth, probes: GroundProbe[]): HalvingLoss[][] {
   const bandCount = getBandCount(target);
-  views.forEach((view, index) => drawMiddleRows(target, earth, view, index * bandCount));
+  const rowsPerProbe = bandCount * ROWS_PER_BAND;
+  probes.forEach(({ view }, index) => drawMiddleRows(target, earth, view, index * rowsPerProbe));
   const pixels = target.canvas.readPixels(0, 0, {
     width: target.width,
-    height: views.length * bandCount,
+    height: probes.length * rowsPerProbe,
     colorType: ColorType.RGBA_8888,
     alphaType: AlphaType.Premul,
   }) as Uint8Array | null;
-  if (!pixels) throw new Error(`Could not read back the ground probes of ${views.length} views.`);
+  if (!pixels) throw new Error(`Could not read back ${probes.length} ground probes.`);
 
-  const rowByteCount = target.width * 4;
-  return views.map((view, viewIndex) =>
+  const bandByteCount = ROWS_PER_BAND * target.width * 4;
+  return probes.map(({ view, getContrast }, probeIndex) =>
     listBandBoxes(view, target).map((band, bandIndex) => {
-      if (!band) return 0;
-      const offset = (viewIndex * bandCount + bandIndex) * rowByteCount;
-      return getHalvingLoss(pixels.subarray(offset, offset + rowByteCount));
+      if (!band) return { columnLoss: 0, rowLoss: 0 };
+      const offset = (probeIndex * bandCount + bandIndex) * bandByteCount;
+      const rows = pixels.subarray(offset, offset + bandByteCount);
+      return getHalvingLoss(rows, getContrast(getMiddleY(bandIndex, view)));
     }),
   );
 }
 
-/**
- * For each view, the SSIM that each band of its ground would lose with half of the columns. Views are
- * drawn on `target` and read back as many at a time as it holds.
- */
-export function probeGround(target: RenderTarget, earth: Earth, views: EarthView[]): number[][] {
-  const batchSize = Math.floor(target.height / getBandCount(target));
-  const losses: number[][] = [];
-  for (let start = 0; start < views.length; start += batchSize) {
-    losses.push(...probeBatch(target, earth, views.slice(start, start + batchSize)));
+/** The loss of each band of each probe. They are drawn on `target` and read back as many at a time as it holds. */
+export function probeGround(
+  target: RenderTarget,
+  earth: Earth,
+  probes: GroundProbe[],
+): HalvingLoss[][] {
+  const batchSize = Math.floor(target.height / (getBandCount(target) * ROWS_PER_BAND));
+  const losses: HalvingLoss[][] = [];
+  for (let start = 0; start < probes.length; start += batchSize) {
+    losses.push(...probeBatch(target, earth, probes.slice(start, start + batchSize)));
   }
   return losses;
 }
