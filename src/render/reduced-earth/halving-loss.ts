@@ -11,6 +11,12 @@ const WINDOW_PX = 8;
 const SSIM_STABILIZER = (0.03 * 255) ** 2;
 /** The windows sample the row and need not cover it. */
 const WINDOW_SPACING_PX = 24;
+/**
+ * SSIM barely counts a few bright towns in a row of dark sea, but the eye does. Their mean square error
+ * therefore counts as a loss too, up to one that keeps all rows and half of the columns.
+ */
+const LOSS_PER_SQUARE_LEVEL = 1 / 300;
+const MAX_HIGHLIGHT_LOSS = 0.033;
 
 /**
  * Estimates the loss on the middle one of three `rows` of RGBA pixels, when they are shown at
@@ -20,7 +26,11 @@ export function getHalvingLoss(rows: Uint8Array, contrast: number): HalvingLoss 
   const rowByteCount = rows.length / 3;
   const windowCount = Math.floor(rowByteCount / BYTES_PER_PIXEL / WINDOW_SPACING_PX);
   const stabilizer = SSIM_STABILIZER / (contrast * contrast);
-  const loss = { columnLoss: 0, rowLoss: 0 };
+  // The squares are 4 times too large, and only half of the pixels would have their error.
+  const errorScale = 1 / (8 * WINDOW_PX * Math.max(1, windowCount));
+  let columnLoss = 0;
+  let rowLoss = 0;
+  let meanSquareError = 0;
   for (let windowIndex = 0; windowIndex < windowCount; windowIndex++) {
     const start = rowByteCount + (windowIndex * WINDOW_SPACING_PX + 1) * BYTES_PER_PIXEL;
     const end = start + WINDOW_PX * BYTES_PER_PIXEL;
@@ -40,10 +50,17 @@ export function getHalvingLoss(rows: Uint8Array, contrast: number): HalvingLoss 
       rowErrorSum += rowError * rowError;
     }
     const variance = (squareSum - (sum * sum) / WINDOW_PX) / WINDOW_PX;
-    // The squares are 4 times too large, and only half of the pixels would have their error.
-    const weight = 1 / (8 * WINDOW_PX * windowCount * (2 * variance + stabilizer));
-    loss.columnLoss += columnErrorSum * weight;
-    loss.rowLoss += rowErrorSum * weight;
+    const weight = errorScale / (2 * variance + stabilizer);
+    columnLoss += columnErrorSum * weight;
+    rowLoss += rowErrorSum * weight;
+    meanSquareError += columnErrorSum * errorScale;
   }
-  return loss;
+  const highlightLoss = Math.min(
+    MAX_HIGHLIGHT_LOSS,
+    meanSquareError * contrast ** 2 * LOSS_PER_SQUARE_LEVEL,
+  );
+  return {
+    columnLoss: Math.max(columnLoss, highlightLoss),
+    rowLoss: Math.max(rowLoss, highlightLoss),
+  };
 }
