@@ -8,7 +8,7 @@ import { drawFilmFrame } from "./draw-film-frame";
 import { createFrameSurface } from "./frame-surface";
 import { loadFilm } from "./load-film";
 
-/** Large enough for a photo to hide whole bands of the ground. */
+/** Large enough for a photo to hide whole tiles of the ground. */
 const SCALE = 0.2;
 const PHOTO_PNG = renderPixels(80, 60, (canvas) => canvas.clear(Skia.Color("magenta"))).png;
 

@@ -8,6 +8,7 @@ import type { HalvingLoss } from "@/render/reduced-earth/halving-loss";
 import { probeGround, type GroundProbe } from "@/render/reduced-earth/probe-ground";
 import type { RenderTarget } from "@/render/reduced-earth/render-target";
 import { selectShadingRates, type ShadingRate } from "@/render/reduced-earth/shading-rate";
+import { TILE_COLUMN_COUNT } from "@/render/reduced-earth/tile-grid";
 
 import { getEarthView } from "./draw-film-frame";
 import { FIGURES_SCRIM_ALPHA } from "./draw-scrims";
@@ -21,19 +22,26 @@ export interface GroundPlan {
 }
 
 const PROBES_PER_SECOND = 2;
-/** A few rows stand for a whole band and for half a second of motion, so their neighbours count too. */
-const SMOOTHING_SIGMA_BANDS = 1;
+/** A few rows stand for a whole tile and for half a second of motion, so the tiles above and below count too. */
+const SMOOTHING_SIGMA_TILES = 0.8;
 
-function smoothLosses(losses: readonly HalvingLoss[]): HalvingLoss[] {
+function smoothColumn(losses: readonly HalvingLoss[]): HalvingLoss[] {
   const columnLosses = smoothSeries(
     losses.map((loss) => loss.columnLoss),
-    SMOOTHING_SIGMA_BANDS,
+    SMOOTHING_SIGMA_TILES,
   );
   const rowLosses = smoothSeries(
     losses.map((loss) => loss.rowLoss),
-    SMOOTHING_SIGMA_BANDS,
+    SMOOTHING_SIGMA_TILES,
   );
   return columnLosses.map((columnLoss, index) => ({ columnLoss, rowLoss: rowLosses[index] }));
+}
+
+function smoothLosses(losses: readonly HalvingLoss[]): HalvingLoss[] {
+  const rowCount = losses.length / TILE_COLUMN_COUNT;
+  return createSeries(TILE_COLUMN_COUNT, (columnIndex) =>
+    smoothColumn(losses.slice(columnIndex * rowCount, (columnIndex + 1) * rowCount)),
+  ).flat();
 }
 
 function createProbe(
@@ -62,8 +70,8 @@ export function planGround(target: RenderTarget, film: LoadedFilm): GroundPlan {
   function listRates(timeSec: number): ShadingRate[] {
     const position = timeSec * PROBES_PER_SECOND;
     const probeIndex = Math.min(Math.floor(position), probes.length - 2);
-    const losses = lossesByProbe[probeIndex].map((earlier, bandIndex) => {
-      const later = lossesByProbe[probeIndex + 1][bandIndex];
+    const losses = lossesByProbe[probeIndex].map((earlier, tileIndex) => {
+      const later = lossesByProbe[probeIndex + 1][tileIndex];
       return {
         columnLoss: mix(earlier.columnLoss, later.columnLoss, position - probeIndex),
         rowLoss: mix(earlier.rowLoss, later.rowLoss, position - probeIndex),

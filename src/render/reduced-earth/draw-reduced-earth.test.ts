@@ -12,18 +12,25 @@ import { listGroundSpans } from "./ground-spans";
 import { toRenderTarget } from "./render-target";
 import { FULL_RATE } from "./shading-rate";
 
-const SIZE = { width: SIZE_PX, height: SIZE_PX };
+/** The surface then has two rows of tiles. */
+const PIXEL_RATIO = 2;
+const SURFACE_PX = SIZE_PX * PIXEL_RATIO;
 const ROTTERDAM = { lat: 52, lon: 4.3 };
 const earth = await loadEarth("standard");
 
-/** The mean and the greatest difference in levels from `drawEarth`. */
-function compareWithFullEarth(view, rates) {
-  const surface = Skia.Surface.Make(SIZE_PX, SIZE_PX)!;
-  drawReducedEarth(toRenderTarget(surface), earth, view, listGroundSpans(view, SIZE, rates, null));
-  const reduced = renderPixels(SIZE_PX, SIZE_PX, (canvas) =>
-    canvas.drawImage(surface.makeImageSnapshot(), 0, 0),
+/** The mean and the greatest difference in levels from `drawEarth`, with the two rates as a chessboard. */
+function compareWithFullEarth(baseView, [first, second]) {
+  const view = { ...baseView, pixelRatio: PIXEL_RATIO };
+  const target = toRenderTarget(Skia.Surface.Make(SURFACE_PX, SURFACE_PX)!);
+  const rates = [first, second, second, first, first, second];
+  drawReducedEarth(target, earth, view, listGroundSpans(view, target, rates, null));
+  const reduced = renderPixels(SURFACE_PX, SURFACE_PX, (canvas) =>
+    canvas.drawImage(target.surface.makeImageSnapshot(), 0, 0),
   );
-  const full = renderPixels(SIZE_PX, SIZE_PX, (canvas) => drawEarth(canvas, earth, view));
+  const full = renderPixels(SURFACE_PX, SURFACE_PX, (canvas) => {
+    canvas.scale(PIXEL_RATIO, PIXEL_RATIO);
+    drawEarth(canvas, earth, view);
+  });
   const differences = [...full.bytes].map((level, index) => Math.abs(level - reduced.bytes[index]));
   return {
     mean: differences.reduce((sum, value) => sum + value) / differences.length,
@@ -41,7 +48,7 @@ test.each([
     { columns: 3 / 4, rows: 1 },
   ],
   [FULL_RATE, { columns: 3 / 4, rows: 1 / 2 }],
-])("bands at %o and %o differ by under 2 levels on average", (upper, lower) => {
+])("tiles at %o and %o differ by under 2 levels on average", (upper, lower) => {
   const view = createView(ROTTERDAM, 100, { tiltDeg: 50 });
   expect(compareWithFullEarth(view, [upper, lower]).mean).toBeLessThan(2);
 });
@@ -56,7 +63,7 @@ test.each([
     },
   ],
   ["night", atMidnight(createView(ROTTERDAM, 100, { tiltDeg: 50 }))],
-])("with every column, %s differs by at most 1 level", (_, view) => {
+])("with every pixel, %s differs by at most 1 level", (_, view) => {
   expect(compareWithFullEarth(view, [FULL_RATE, FULL_RATE]).max).toBeLessThanOrEqual(1);
 });
 
@@ -66,10 +73,10 @@ test("the whole Earth keeps its limb", () => {
   ).toBeLessThan(0.2);
 });
 
-test("half the rows leave no seam at the edges of a band", () => {
+test.each([1 / 3, 2 / 5, 5 / 9, 3 / 4])("tiles with %d of the columns leave no seam", (columns) => {
   const rates = [
-    { columns: 1 / 2, rows: 1 / 2 },
-    { columns: 2 / 5, rows: 1 / 2 },
+    { columns, rows: 1 / 2 },
+    { columns, rows: 1 },
   ];
   expect(compareWithFullEarth(createView({ lat: 35, lon: 18 }, 100), rates).max).toBeLessThan(5);
 });

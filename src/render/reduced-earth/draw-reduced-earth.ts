@@ -8,6 +8,7 @@ import {
   type SkShader,
 } from "@shopify/react-native-skia";
 
+import type { Viewport } from "@/core/geo/camera";
 import { drawSky } from "@/render/globe/draw-earth";
 import type { EarthView } from "@/render/globe/earth-view";
 import { fillTriangles } from "@/render/globe/fill-triangles";
@@ -19,6 +20,10 @@ import type { GroundSpan } from "./ground-spans";
 import type { RenderTarget } from "./render-target";
 import { FULL_RATE, MAX_REDUCED_COLUMNS } from "./shading-rate";
 import { specializeEarth } from "./specialize-earth";
+import { getTileWidth, TILE_COLUMN_COUNT } from "./tile-grid";
+
+/** Holds the padding of `padSpan`. */
+const SLOT_MARGIN_PX = 2;
 
 function getDeviceTriangles({ left, top, right, bottom }: GroundSpan): SkPoint[] {
   return getBoxTriangles(left, top, right, bottom);
@@ -34,23 +39,31 @@ function getViewportTriangles(span: GroundSpan, { pixelRatio = 1 }: EarthView): 
   );
 }
 
-/** A span is squeezed toward the centres of the surface's first column and of its own first row. */
-function getSqueezedTriangles({ left, top, right, bottom, rate }: GroundSpan): SkPoint[] {
-  const offsetX = (1 - rate.columns) / 2;
+/** The width that each column of tiles has for its squeezed spans. */
+function getSlotWidth(size: Viewport): number {
+  return Math.ceil(getTileWidth(size) * MAX_REDUCED_COLUMNS) + 2 * SLOT_MARGIN_PX;
+}
+
+/** The centres of the tile's first column and of the span's first row stay on the centres of pixels. */
+function getSqueezedTriangles(span: GroundSpan, size: Viewport): SkPoint[] {
+  const { left, top, right, bottom, columnIndex, rate } = span;
+  const tileOrigin = columnIndex * getTileWidth(size) + 0.5;
+  const slotOrigin = columnIndex * getSlotWidth(size) + SLOT_MARGIN_PX + 0.5;
   const squeezedTop = top + (1 - rate.rows) / 2;
   return getBoxTriangles(
-    left * rate.columns + offsetX,
+    slotOrigin + (left - tileOrigin) * rate.columns,
     squeezedTop,
-    right * rate.columns + offsetX,
+    slotOrigin + (right - tileOrigin) * rate.columns,
     squeezedTop + (bottom - top) * rate.rows,
   );
 }
 
 /** Adds the pixels that the stretching filter reads beyond the span. */
-function padSpan({ left, top, right, bottom, rate }: GroundSpan): GroundSpan {
+function padSpan(span: GroundSpan): GroundSpan {
+  const { left, right, bottom, rate } = span;
   const paddingX = 1 / rate.columns;
   const paddingY = rate.rows < 1 ? 1 / rate.rows : 0;
-  return { left: left - paddingX, top, right: right + paddingX, bottom: bottom + paddingY, rate };
+  return { ...span, left: left - paddingX, right: right + paddingX, bottom: bottom + paddingY };
 }
 
 /**
@@ -67,13 +80,13 @@ function shadeSqueezedSpans(
   fillTriangles(
     target.canvas,
     VertexMode.Triangles,
-    paddedSpans.flatMap(getSqueezedTriangles),
+    paddedSpans.flatMap((span) => getSqueezedTriangles(span, target)),
     ground,
     BlendMode.Src,
     paddedSpans.flatMap((span) => getViewportTriangles(span, view)),
   );
   // Every copy has the same size, so that Skia reuses one texture.
-  const width = Math.ceil(target.width * MAX_REDUCED_COLUMNS) + 1;
+  const width = TILE_COLUMN_COUNT * getSlotWidth(target);
   const image = target.surface.makeImageSnapshot({ x: 0, y: 0, width, height: target.height });
   const shader = image.makeShaderOptions(
     TileMode.Clamp,
@@ -110,7 +123,7 @@ export function drawReducedEarth(
     stretchedSpans.flatMap(getDeviceTriangles),
     squeezedGround,
     BlendMode.SrcOver,
-    stretchedSpans.flatMap(getSqueezedTriangles),
+    stretchedSpans.flatMap((span) => getSqueezedTriangles(span, target)),
   );
   fillTriangles(
     canvas,

@@ -4,10 +4,11 @@ import { createSeries } from "@/core/films/timeline/series";
 import { projectPoint } from "@/core/geo/camera";
 import { createFilmView, FILM_CAMERAS, FILM_SIZE, listVisibleGround } from "@test/earth-views";
 
-import { getBandCount, listGroundSpans } from "./ground-spans";
+import { listGroundSpans } from "./ground-spans";
+import { getTileRowCount, TILE_COLUMN_COUNT } from "./tile-grid";
 
 const rate = { columns: 1 / 2, rows: 1 };
-const RATES = createSeries(getBandCount(FILM_SIZE), () => rate);
+const RATES = createSeries(TILE_COLUMN_COUNT * getTileRowCount(FILM_SIZE), () => rate);
 
 function countSpansAt(spans, { x, y }) {
   return spans.filter(
@@ -33,9 +34,18 @@ test("leaves out the sky", () => {
   expect(countSpansAt(spans, { x: 20, y: 1152 })).toBe(0);
 });
 
-test("joins neighbouring bands of the same width and rate", () => {
+test("joins the tiles of a column that have the same width and rate", () => {
   const spans = listGroundSpans(createFilmView(500, 0), FILM_SIZE, RATES, null);
-  expect(spans).toEqual([{ left: 0, top: 0, right: 1080, bottom: 1920, rate }]);
+  expect(spans).toEqual(
+    [0, 1, 2].map((columnIndex) => ({
+      left: 360 * columnIndex,
+      top: 0,
+      right: 360 * (columnIndex + 1),
+      bottom: 1920,
+      columnIndex,
+      rate,
+    })),
+  );
 });
 
 test("leaves out a hidden box, but nothing around it", () => {

@@ -1,49 +1,37 @@
 import type { Box } from "@/core/films/timeline/film-layout";
-import { createSeries } from "@/core/films/timeline/series";
 import type { Viewport } from "@/core/geo/camera";
 import type { EarthView } from "@/render/globe/earth-view";
-import { createLimbWidthFunction, getLimbOverlap } from "@/render/globe/limb";
 
 import type { ShadingRate } from "./shading-rate";
+import { getTileIndex, listGroundTiles } from "./tile-grid";
 
-/** A rectangle of ground in device pixels, and the rate at which it is shaded. */
+/** A rectangle of ground in device pixels, within one column of tiles, and the rate at which it is shaded. */
 export interface GroundSpan extends Box {
+  columnIndex: number;
   rate: ShadingRate;
 }
 
-/** The surface is cut into bands of this many rows. It is even, because GPUs shade blocks of 2×2. */
-export const BAND_HEIGHT_PX = 32;
-
-export function getBandCount({ height }: Viewport): number {
-  return Math.ceil(height / BAND_HEIGHT_PX);
-}
-
-/** For each band, the device pixels that can show ground, or null if it shows only sky. */
-export function listBandBoxes(view: EarthView, size: Viewport): (Box | null)[] {
-  const { projection, pixelRatio = 1 } = view;
-  const getHalfWidth = createLimbWidthFunction(projection, 1 + getLimbOverlap(view));
-  return createSeries(getBandCount(size), (bandIndex) => {
-    const top = bandIndex * BAND_HEIGHT_PX;
-    const bottom = Math.min(size.height, top + BAND_HEIGHT_PX);
-    const halfWidth = getHalfWidth(top / pixelRatio, bottom / pixelRatio);
-    if (halfWidth === 0) return null;
-    const left = Math.max(0, Math.floor((projection.centerX - halfWidth) * pixelRatio));
-    return { left, top, right: size.width - left, bottom };
-  });
-}
-
-function subtractBox(band: Box, hole: Box | null): Box[] {
-  if (!hole || band.top < hole.top || band.bottom > hole.bottom) return [band];
+function subtractBox(tile: Box, hole: Box | null): Box[] {
+  if (!hole || tile.top < hole.top || tile.bottom > hole.bottom) return [tile];
   const sides = [
-    { ...band, right: Math.min(band.right, Math.ceil(hole.left)) },
-    { ...band, left: Math.max(band.left, Math.floor(hole.right)) },
+    { ...tile, right: Math.min(tile.right, Math.ceil(hole.left)) },
+    { ...tile, left: Math.max(tile.left, Math.floor(hole.right)) },
   ];
   return sides.filter(({ left, right }) => left < right);
 }
 
+function isContinuation(above: GroundSpan, box: Box, rate: ShadingRate): boolean {
+  return (
+    above.rate === rate &&
+    above.bottom === box.top &&
+    above.left === box.left &&
+    above.right === box.right
+  );
+}
+
 /**
  * Covers the ground on a surface of `size`, apart from `hiddenBox`, which is in device pixels.
- * `rates` has one value per band.
+ * `rates` has one value per tile of the grid.
  */
 export function listGroundSpans(
   view: EarthView,
@@ -52,15 +40,14 @@ export function listGroundSpans(
   hiddenBox: Box | null,
 ): GroundSpan[] {
   const spans: GroundSpan[] = [];
-  listBandBoxes(view, size).forEach((band, bandIndex) => {
-    if (!band) return;
-    const rate = rates[bandIndex];
-    for (const { left, top, right, bottom } of subtractBox(band, hiddenBox)) {
+  for (const tile of listGroundTiles(view, size)) {
+    const rate = rates[getTileIndex(tile, size)];
+    for (const box of subtractBox(tile, hiddenBox)) {
+      const { left, top, right, bottom } = box;
       const above = spans.at(-1);
-      if (above?.left === left && above.right === right && above.rate === rate)
-        above.bottom = bottom;
-      else spans.push({ left, top, right, bottom, rate });
+      if (above && isContinuation(above, box, rate)) above.bottom = bottom;
+      else spans.push({ left, top, right, bottom, columnIndex: tile.columnIndex, rate });
     }
-  });
+  }
   return spans;
 }

@@ -30,6 +30,6 @@ test("ground under a scrim loses less", () => {
 });
 
 test("more probes than fit the surface keep their order", () => {
-  const probes = createSeries(12, (index) => (index === 9 ? litTowns : sea));
+  const probes = createSeries(20, (index) => (index === 17 ? litTowns : sea));
   expect(probeGround(target, earth, probes)).toEqual(probes.map(getLosses));
 });

@@ -6,16 +6,24 @@ import {
   type SkPoint,
 } from "@shopify/react-native-skia";
 
+import { createSeries } from "@/core/films/timeline/series";
 import type { EarthView } from "@/render/globe/earth-view";
 import { fillTriangles } from "@/render/globe/fill-triangles";
 import { createGroundShader } from "@/render/globe/ground-shader";
 import type { Earth } from "@/render/globe/load-earth";
 
 import { getBoxTriangles } from "./box-triangles";
-import { BAND_HEIGHT_PX, getBandCount, listBandBoxes } from "./ground-spans";
-import { getHalvingLoss, type HalvingLoss } from "./halving-loss";
+import { getHalvingLoss, NO_LOSS, type HalvingLoss } from "./halving-loss";
 import type { RenderTarget } from "./render-target";
 import { specializeEarth } from "./specialize-earth";
+import {
+  getTileIndex,
+  getTileRowCount,
+  listGroundTiles,
+  TILE_COLUMN_COUNT,
+  TILE_HEIGHT_PX,
+  type GroundTile,
+} from "./tile-grid";
 
 export interface GroundProbe {
   view: EarthView;
@@ -23,13 +31,13 @@ export interface GroundProbe {
   getContrast(y: number): number;
 }
 
-const ROWS_PER_BAND = 3;
+const ROWS_PER_TILE = 3;
 
-function getMiddleY(bandIndex: number, { pixelRatio = 1 }: EarthView): number {
-  return ((bandIndex + 0.5) * BAND_HEIGHT_PX) / pixelRatio;
+function getMiddleY({ top }: GroundTile, { pixelRatio = 1 }: EarthView): number {
+  return (top + TILE_HEIGHT_PX / 2) / pixelRatio;
 }
 
-/** Shades the middle rows of every band at full resolution, packed into the rows from `firstRow`. */
+/** Shades the middle rows of every tile at full resolution, packed into the rows from `firstRow`. */
 function drawMiddleRows(
   target: RenderTarget,
   earth: Earth,
@@ -39,13 +47,13 @@ function drawMiddleRows(
   const { pixelRatio = 1 } = view;
   const points: SkPoint[] = [];
   const shaderPoints: SkPoint[] = [];
-  for (const [bandIndex, band] of listBandBoxes(view, target).entries()) {
-    if (!band) continue;
-    const row = firstRow + bandIndex * ROWS_PER_BAND;
-    const y = getMiddleY(bandIndex, view);
-    points.push(...getBoxTriangles(0, row, target.width, row + ROWS_PER_BAND));
+  for (const tile of listGroundTiles(view, target)) {
+    const { left, right } = tile;
+    const row = firstRow + tile.rowIndex * ROWS_PER_TILE;
+    const y = getMiddleY(tile, view);
+    points.push(...getBoxTriangles(left, row, right, row + ROWS_PER_TILE));
     shaderPoints.push(
-      ...getBoxTriangles(0, y, target.width / pixelRatio, y + ROWS_PER_BAND / pixelRatio),
+      ...getBoxTriangles(left / pixelRatio, y, right / pixelRatio, y + ROWS_PER_TILE / pixelRatio),
     );
   }
   const shader = createGroundShader(specializeEarth(earth, view), view);
@@ -54,8 +62,8 @@ function drawMiddleRows(
 }
 
 function probeBatch(target: RenderTarget, earth: Earth, probes: GroundProbe[]): HalvingLoss[][] {
-  const bandCount = getBandCount(target);
-  const rowsPerProbe = bandCount * ROWS_PER_BAND;
+  const tileRowCount = getTileRowCount(target);
+  const rowsPerProbe = tileRowCount * ROWS_PER_TILE;
   probes.forEach(({ view }, index) => drawMiddleRows(target, earth, view, index * rowsPerProbe));
   const pixels = target.canvas.readPixels(0, 0, {
     width: target.width,
@@ -65,24 +73,29 @@ function probeBatch(target: RenderTarget, earth: Earth, probes: GroundProbe[]): 
   }) as Uint8Array | null;
   if (!pixels) throw new Error(`Could not read back ${probes.length} ground probes.`);
 
-  const bandByteCount = ROWS_PER_BAND * target.width * 4;
-  return probes.map(({ view, getContrast }, probeIndex) =>
-    listBandBoxes(view, target).map((band, bandIndex) => {
-      if (!band) return { columnLoss: 0, rowLoss: 0 };
-      const offset = (probeIndex * bandCount + bandIndex) * bandByteCount;
-      const rows = pixels.subarray(offset, offset + bandByteCount);
-      return getHalvingLoss(rows, getContrast(getMiddleY(bandIndex, view)));
-    }),
-  );
+  const tileRowByteCount = ROWS_PER_TILE * target.width * 4;
+  return probes.map(({ view, getContrast }, probeIndex) => {
+    const losses = createSeries(TILE_COLUMN_COUNT * tileRowCount, () => NO_LOSS);
+    for (const tile of listGroundTiles(view, target)) {
+      const offset = (probeIndex * tileRowCount + tile.rowIndex) * tileRowByteCount;
+      const rows = pixels.subarray(offset, offset + tileRowByteCount);
+      losses[getTileIndex(tile, target)] = getHalvingLoss(
+        rows,
+        tile,
+        getContrast(getMiddleY(tile, view)),
+      );
+    }
+    return losses;
+  });
 }
 
-/** The loss of each band of each probe. They are drawn on `target` and read back as many at a time as it holds. */
+/** For each probe, the loss of every tile of the grid. As many probes as `target` holds are drawn at a time. */
 export function probeGround(
   target: RenderTarget,
   earth: Earth,
   probes: GroundProbe[],
 ): HalvingLoss[][] {
-  const batchSize = Math.floor(target.height / (getBandCount(target) * ROWS_PER_BAND));
+  const batchSize = Math.floor(target.height / (getTileRowCount(target) * ROWS_PER_TILE));
   const losses: HalvingLoss[][] = [];
   for (let start = 0; start < probes.length; start += batchSize) {
     losses.push(...probeBatch(target, earth, probes.slice(start, start + batchSize)));

@@ -16,14 +16,14 @@ export const FULL_RATE: ShadingRate = { columns: 1, rows: 1 };
 export const MAX_REDUCED_COLUMNS = 3 / 4;
 
 /** Estimated SSIM. The frame's limit leaves room for the estimate's error below the goal of 0.02. */
-const MAX_BAND_LOSS = 0.035;
+const MAX_TILE_LOSS = 0.045;
 const MAX_FRAME_LOSS = 0.015;
 /** Fitted to stills: the loss grows with this power of the distance between shaded pixels. */
 const LOSS_EXPONENT = 2.2;
 
 /**
  * From the fewest pixels to the most. With simple ratios, every few pixels one is shaded exactly where
- * it is shown. Lower rates would blur a coastline that crosses an otherwise plain band.
+ * it is shown. Lower rates would blur a coastline that crosses an otherwise plain tile.
  */
 const REDUCED_RATES: ShadingRate[] = [
   { columns: 2 / 5, rows: 1 / 2 },
@@ -60,10 +60,10 @@ function selectRate({ columnLoss, rowLoss }: HalvingLoss, maxLoss: number): Rate
   return { rate: FULL_RATE, loss: 0 };
 }
 
-/** The lowest rate for each band of a frame. A frame that is detailed throughout allows each less loss. */
-export function selectShadingRates(bands: readonly HalvingLoss[]): ShadingRate[] {
-  const choices = bands.map((band) => selectRate(band, MAX_BAND_LOSS));
-  const frameLoss = choices.reduce((sum, { loss }) => sum + loss, 0) / bands.length;
+/** The lowest rate for each tile of a frame. A frame that is detailed throughout allows each less loss. */
+export function selectShadingRates(tiles: readonly HalvingLoss[]): ShadingRate[] {
+  const choices = tiles.map((tile) => selectRate(tile, MAX_TILE_LOSS));
+  const frameLoss = choices.reduce((sum, { loss }) => sum + loss, 0) / tiles.length;
   if (frameLoss <= MAX_FRAME_LOSS) return choices.map(({ rate }) => rate);
-  return bands.map((band) => selectRate(band, (MAX_BAND_LOSS * MAX_FRAME_LOSS) / frameLoss).rate);
+  return tiles.map((tile) => selectRate(tile, (MAX_TILE_LOSS * MAX_FRAME_LOSS) / frameLoss).rate);
 }
