@@ -33,7 +33,8 @@ export interface StarPatch {
   center: Vector3;
   /** The angle from `center` to the farthest star, in radians. */
   radius: number;
-  stars: { direction: Vector3; classIndex: number }[];
+  /** x, y, z and the class index of each star. Flat, because it is copied to the UI thread. */
+  stars: number[];
 }
 
 /** Evenly scattered stars. They are decoration, not a star catalogue. */
@@ -60,7 +61,7 @@ export function createStars(): StarPatch[] {
     const patch = patches[row * PATCH_GRID_SIZE + Math.floor(turn * PATCH_GRID_SIZE)];
     const direction = toDirection(height, turn);
     const rank = index % 20;
-    patch.stars.push({ direction, classIndex: rank === 0 ? 2 : rank < 6 ? 1 : 0 });
+    patch.stars.push(...direction, rank === 0 ? 2 : rank < 6 ? 1 : 0);
     patch.radius = Math.max(patch.radius, Math.acos(getDotProduct(direction, patch.center)));
   }
   return patches;
@@ -81,13 +82,14 @@ function projectStars(patches: readonly StarPatch[], projection: Projection): Sk
   for (const { center, radius, stars } of patches) {
     if (getDotProduct(center, forward) < Math.cos(cornerAngle + radius)) continue;
     if (radius < limbAngle && getDotProduct(center, nadir) > Math.cos(limbAngle - radius)) continue;
-    for (const { direction, classIndex } of stars) {
+    for (let offset = 0; offset < stars.length; offset += 4) {
+      const direction: Vector3 = [stars[offset], stars[offset + 1], stars[offset + 2]];
       const depth = getDotProduct(direction, forward);
       if (depth < minDepth || getDotProduct(direction, nadir) > limbCosine) continue;
       const x = centerX + (getDotProduct(direction, right) * focalLength) / depth;
       if (x < 0 || x > width) continue;
       const y = centerY - (getDotProduct(direction, up) * focalLength) / depth;
-      pointsByClass[classIndex].push({ x, y });
+      pointsByClass[stars[offset + 3]].push({ x, y });
     }
   }
   return pointsByClass;
